@@ -1,0 +1,60 @@
+import type { KeyValueStorage, StorageEntry } from '../../src/services/KeyValueStorage';
+
+/** Android writes a larger value but cannot read it back. */
+const MAX_READABLE_VALUE_BYTES = 2 * 1024 * 1024;
+/** The database size that the Android build configures. */
+const DEFAULT_CAPACITY_BYTES = 100 * 1024 * 1024;
+
+export interface FakeStorage extends KeyValueStorage {
+  /** The stored values, for a test to inspect or corrupt. */
+  entries: Map<string, string>;
+  shouldFailRead: (key: string) => boolean;
+  shouldFailWrite: (key: string) => boolean;
+}
+
+function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+/** In-memory storage with the limits of AsyncStorage on Android. */
+export function createFakeStorage(capacityBytes = DEFAULT_CAPACITY_BYTES): FakeStorage {
+  const writtenBytesByKey = new Map<string, number>();
+
+  function assertCapacity(entries: readonly StorageEntry[]): void {
+    const bytesByKey = new Map(writtenBytesByKey);
+    entries.forEach(([key, value]) => bytesByKey.set(key, countBytes(value)));
+    const totalBytes = [...bytesByKey.values()].reduce((sum, byteCount) => sum + byteCount, 0);
+    if (totalBytes > capacityBytes) throw new Error(`Database is full: totalBytes=${totalBytes}`);
+  }
+
+  const storage: FakeStorage = {
+    entries: new Map(),
+    shouldFailRead: () => false,
+    shouldFailWrite: () => false,
+    getAllKeys: async () => [...storage.entries.keys()],
+    async getItem(key) {
+      if (storage.shouldFailRead(key)) throw new Error(`Injected read failure: key=${key}`);
+      const value = storage.entries.get(key) ?? null;
+      if (value !== null && countBytes(value) > MAX_READABLE_VALUE_BYTES) {
+        throw new Error(`Row too big to fit into CursorWindow: key=${key}`);
+      }
+      return value;
+    },
+    setItem: (key, value) => storage.multiSet([[key, value]]),
+    async multiSet(entries) {
+      const failedEntry = entries.find(([key]) => storage.shouldFailWrite(key));
+      if (failedEntry) throw new Error(`Injected write failure: key=${failedEntry[0]}`);
+      assertCapacity(entries);
+      for (const [key, value] of entries) {
+        storage.entries.set(key, value);
+        writtenBytesByKey.set(key, countBytes(value));
+      }
+    },
+    async removeItem(key) {
+      if (storage.shouldFailWrite(key)) throw new Error(`Injected write failure: key=${key}`);
+      storage.entries.delete(key);
+      writtenBytesByKey.delete(key);
+    },
+  };
+  return storage;
+}

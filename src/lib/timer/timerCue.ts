@@ -1,0 +1,1 @@
+export type TimerCue = 'hold' | 'warning' | 'recovery' | 'done';

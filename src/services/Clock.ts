@@ -1,0 +1,4 @@
+export interface Clock {
+  /** The current time in epoch milliseconds. */
+  getNowMs(): number;
+}
