@@ -1,4 +1,5 @@
 import type { KeyValueStorage, StorageEntry } from '../../src/services/KeyValueStorage';
+import { countBytes } from './countBytes';
 
 /** Android writes a larger value but cannot read it back. */
 const MAX_READABLE_VALUE_BYTES = 2 * 1024 * 1024;
@@ -10,10 +11,6 @@ export interface FakeStorage extends KeyValueStorage {
   entries: Map<string, string>;
   shouldFailRead: (key: string) => boolean;
   shouldFailWrite: (key: string) => boolean;
-}
-
-function countBytes(text: string): number {
-  return new TextEncoder().encode(text).length;
 }
 
 /** In-memory storage with the limits of AsyncStorage on Android. */

@@ -1,0 +1,4 @@
+/** The size of `text` in UTF-8. */
+export function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
