@@ -1,0 +1,72 @@
+import type { Species } from '../../../lib/species/species';
+import { defineSpecies } from '../defineSpecies';
+
+export const OTHER_INVERTEBRATES: readonly Species[] = [
+  defineSpecies({
+    id: 'palinurus-elephas',
+    name: { en: 'Common spiny lobster', el: 'Αστακός' },
+    nameLatin: 'Palinurus elephas',
+    lengthMeasure: 'carapace',
+    minSizeCm: 9,
+    isMinSizeUnconfirmed: true,
+    isSpearingUnconfirmed: true,
+    lengthWeight: { a: 0.9145, b: 2.882 },
+    maxDepthM: 200,
+  }),
+  defineSpecies({
+    id: 'scyllarides-latus',
+    name: { en: 'Mediterranean slipper lobster', el: 'Κωλοχτύπα' },
+    nameLatin: 'Scyllarides latus',
+    lengthMeasure: 'carapace',
+    isSpearingUnconfirmed: true,
+    lengthWeight: { a: 0.3933, b: 3.013 },
+    maxDepthM: 100,
+  }),
+  defineSpecies({
+    id: 'diadema-setosum',
+    name: { en: 'Long-spined sea urchin', el: 'Μακράκανθος αχινός' },
+    nameLatin: 'Diadema setosum',
+    isInvasive: true,
+    dangers: ['venomous'],
+    maxDepthM: 70,
+    lookAlikeIds: ['centrostephanus-longispinus'],
+  }),
+  defineSpecies({
+    id: 'centrostephanus-longispinus',
+    name: { en: 'Hatpin urchin', el: 'Μεσογειακός μακράκανθος αχινός' },
+    nameLatin: 'Centrostephanus longispinus',
+    searchAliases: ['Mediterranean long-spined sea urchin'],
+    isProtected: true,
+    maxDepthM: 363,
+    lookAlikeIds: ['diadema-setosum'],
+  }),
+  defineSpecies({
+    id: 'rhopilema-nomadica',
+    name: { en: 'Nomad jellyfish', el: 'Νομαδική μέδουσα' },
+    nameLatin: 'Rhopilema nomadica',
+    isInvasive: true,
+    dangers: ['venomous'],
+  }),
+  defineSpecies({
+    id: 'hermodice-carunculata',
+    name: { en: 'Bearded fireworm', el: 'Σκουλήκι της φωτιάς' },
+    nameLatin: 'Hermodice carunculata',
+    dangers: ['venomous'],
+    maxDepthM: 109,
+  }),
+  defineSpecies({
+    id: 'pinna-nobilis',
+    name: { en: 'Fan mussel', el: 'Πίννα' },
+    nameLatin: 'Pinna nobilis',
+    searchAliases: ['Noble pen shell'],
+    isProtected: true,
+  }),
+  defineSpecies({
+    id: 'charonia-variegata',
+    name: { en: "Triton's trumpet", el: 'Τρίτωνας' },
+    nameLatin: 'Charonia variegata',
+    searchAliases: ['Charonia seguenzae'],
+    isProtected: true,
+    maxDepthM: 384,
+  }),
+];
