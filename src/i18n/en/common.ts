@@ -1,0 +1,30 @@
+export const common = {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  edit: 'Edit',
+  delete: 'Delete',
+  undo: 'Undo',
+  done: 'Done',
+  share: 'Share',
+  retry: 'Try again',
+  all: 'All',
+  loading: 'Loading',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  clearSearch: 'Clear search',
+  openSettings: 'Open settings',
+  sos: 'SOS',
+  sosHint: 'Opens the emergency page. It does not call anyone.',
+  saveFailed: "Couldn't save that. Check your phone's free space and try again.",
+  readFailed: "Some saved data couldn't be read. It's still on your phone, untouched.",
+  linkFailed: "Couldn't open that. Try again from your phone's browser or settings.",
+};
+
+export const tabs = { Today: 'Today', Map: 'Map', Fish: 'Fish', Log: 'Log', More: 'More' };
+
+export const compass = {
+  short: { n: 'N', ne: 'NE', e: 'E', se: 'SE', s: 'S', sw: 'SW', w: 'W', nw: 'NW' },
+  long: { n: 'north', ne: 'north-east', e: 'east', se: 'south-east', s: 'south', sw: 'south-west', w: 'west', nw: 'north-west' },
+};

@@ -1,0 +1,28 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStylesHook } from '../theme/createStylesHook';
+import { RADIUS } from '../theme/tokens';
+import { Divider } from './Divider';
+
+interface ListCardSegmentProps extends PropsWithChildren {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** Wraps one row of a virtualised list, so that consecutive rows form a card. */
+export function ListCardSegment({ isFirst, isLast, children }: ListCardSegmentProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Divider isInset />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  segment: { overflow: 'hidden', borderLeftWidth: 1, borderRightWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+}));

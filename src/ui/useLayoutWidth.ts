@@ -1,0 +1,9 @@
+import { useCallback, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+/** The width of the view that receives `onLayout`. It is 0 until the first layout. */
+export function useLayoutWidth(): { width: number; onLayout: (event: LayoutChangeEvent) => void } {
+  const [width, setWidth] = useState(0);
+  const onLayout = useCallback((event: LayoutChangeEvent) => setWidth(event.nativeEvent.layout.width), []);
+  return { width, onLayout };
+}
