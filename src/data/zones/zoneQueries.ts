@@ -1,0 +1,62 @@
+import { createCoastIndex, locateOnCoast, snapToWater, type CoastIndex } from '../../lib/coast/coastIndex';
+import { toCoastInterval } from '../../lib/coast/coastStretch';
+import type { Coordinates } from '../../lib/geo/coordinates';
+import { createSpatialIndex } from '../../lib/geo/spatialIndex';
+import type { Spot } from '../../lib/spots/spot';
+import type { GpsCheckData } from '../../lib/zones/evaluateGpsCheck';
+import { isZoneInForce, type Zone } from '../../lib/zones/zone';
+import { createZoneIndex, findContainingZones, type ZoneIndex } from '../../lib/zones/zoneIndex';
+import { COASTLINE } from '../coastline';
+import { RULE_PARAMS } from '../ruleParams';
+import { BATHING_BEACHES, BATHING_SEASON } from './bathingBeaches';
+import { COVERED_COAST } from './coveredCoast';
+import { ZONES } from './zones';
+
+// Each index is built on first use, so start-up pays only for the ones that its screen needs.
+let coastIndex: CoastIndex | undefined;
+let zoneIndex: ZoneIndex | undefined;
+let gpsCheckData: GpsCheckData | undefined;
+
+type SpotPosition = Pick<Spot, 'lat' | 'lon' | 'isOwn'>;
+
+const containingZonesBySpot = new WeakMap<SpotPosition, Zone[]>();
+
+export function getCoastIndex(): CoastIndex {
+  const [[mainIslandRing]] = COASTLINE.coordinates;
+  coastIndex ??= createCoastIndex(mainIslandRing);
+  return coastIndex;
+}
+
+export function getZoneIndex(): ZoneIndex {
+  zoneIndex ??= createZoneIndex(ZONES);
+  return zoneIndex;
+}
+
+export function getGpsCheckData(): GpsCheckData {
+  gpsCheckData ??= {
+    coast: getCoastIndex(),
+    zones: getZoneIndex(),
+    maxZoneUncertaintyM: Math.max(...ZONES.map(({ uncertaintyM }) => uncertaintyM)),
+    coveredIntervals: COVERED_COAST.map((stretch) => toCoastInterval(getCoastIndex(), stretch)),
+    beaches: createSpatialIndex(BATHING_BEACHES, (beach) => [beach]),
+    bathingSeason: BATHING_SEASON,
+    rules: RULE_PARAMS,
+  };
+  return gpsCheckData;
+}
+
+/** An own spot can be saved on the shore, and is then judged by the nearest water. Bundled spots are at sea. */
+export function getWaterPosition(spot: SpotPosition): Coordinates {
+  const location = spot.isOwn ? locateOnCoast(getCoastIndex(), spot) : null;
+  return location ? snapToWater(spot, location, Infinity) : spot;
+}
+
+/** The zone in force at `spot`, closed before caution. The geometry is tested once for each spot object. */
+export function findSpotZone(spot: SpotPosition, timeMs: number): Zone | undefined {
+  let zones = containingZonesBySpot.get(spot);
+  if (!zones) {
+    zones = findContainingZones(getZoneIndex(), getWaterPosition(spot));
+    containingZonesBySpot.set(spot, zones);
+  }
+  return zones.find((zone) => isZoneInForce(zone, timeMs));
+}

@@ -1,0 +1,137 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import { locateOnCoast, snapToWater, type CoastIndex, type CoastLocation } from '../coast/coastIndex';
+import { isInCoastInterval, type CoastInterval } from '../coast/coastStretch';
+import { getCompassPoint } from '../geo/compass';
+import type { Coordinates } from '../geo/coordinates';
+import { getBearingDeg, getDistanceM } from '../geo/distance';
+import type { LocationAccess, LocationFix } from '../geo/locationFix';
+import type { SpatialIndex } from '../geo/spatialIndex';
+import { computeLegalHours, isWithinLegalHours } from '../rules/legalHours';
+import type { RuleParams } from '../rules/ruleParams';
+import { getDayStartMs } from '../time/cyprusTime';
+import { isInSeason, type Season } from '../time/season';
+import type { GpsCheck, RelativePosition, UncertaintyCause } from './gpsCheck';
+import { isZoneInForce } from './zone';
+import { findContainingZones, findZonesWithin, type ZoneIndex } from './zoneIndex';
+
+const MAX_ACCURACY_M = 100;
+const MAX_FIX_AGE_MS = millisecondsInMinute;
+const NEAR_ZONE_DISTANCE_M = 300;
+const NEAR_BEACH_DISTANCE_M = 300;
+const INLAND_DISTANCE_M = 1000;
+/** A fix this far landward of the bundled coastline can be in the water: its 95th percentile error is 36 m. */
+const COASTLINE_ERROR_M = 50;
+const DISTANCE_STEP_M = 10;
+
+export interface GpsCheckInput {
+  access: LocationAccess;
+  fix: LocationFix | null;
+  nowMs: number;
+}
+
+export interface GpsCheckData {
+  coast: CoastIndex;
+  zones: ZoneIndex;
+  maxZoneUncertaintyM: number;
+  /** The parts of the coast for which the zone list is complete. */
+  coveredIntervals: readonly CoastInterval[];
+  beaches: SpatialIndex<Coordinates>;
+  bathingSeason: Season;
+  rules: RuleParams;
+}
+
+function toRelativePosition(distanceM: number, bearingDeg: number): RelativePosition {
+  return {
+    distanceM: Math.max(1, Math.floor(distanceM / DISTANCE_STEP_M)) * DISTANCE_STEP_M,
+    direction: getCompassPoint(bearingDeg),
+  };
+}
+
+function findUncertaintyCause(
+  access: LocationAccess,
+  fix: LocationFix,
+  nowMs: number,
+): UncertaintyCause | null {
+  if (access === 'approximate') return 'approximate_access';
+  // A fix from the future means that the phone's clock or the fix is wrong.
+  const isFresh = Math.abs(nowMs - fix.timeMs) <= MAX_FIX_AGE_MS;
+  if (!isFresh) return 'stale_fix';
+  const isAccurate = fix.accuracyM !== null && fix.accuracyM > 0 && fix.accuracyM <= MAX_ACCURACY_M;
+  return isAccurate ? null : 'poor_accuracy';
+}
+
+/** Returns `null` during legal hours. */
+function findNextOpeningMs(position: Coordinates, nowMs: number, rules: RuleParams): number | null {
+  const today = computeLegalHours(position, nowMs, rules);
+  if (isWithinLegalHours(today, nowMs)) return null;
+  if (nowMs < today.opensAtMs) return today.opensAtMs;
+  return computeLegalHours(position, getDayStartMs(nowMs, 1), rules).opensAtMs;
+}
+
+function evaluateReliableFix(
+  data: GpsCheckData,
+  fix: LocationFix,
+  location: CoastLocation,
+  nowMs: number,
+): GpsCheck {
+  const closedZone = findContainingZones(data.zones, snapToWater(fix, location, COASTLINE_ERROR_M)).find(
+    (zone) => zone.restriction === 'closed' && isZoneInForce(zone, nowMs),
+  );
+  if (closedZone) return { state: 'inside_zone', zone: closedZone };
+
+  const opensAtMs = findNextOpeningMs(fix, nowMs, data.rules);
+  if (opensAtMs !== null) {
+    return { state: 'outside_hours', opensAtMs, isAshore: location.inlandM > COASTLINE_ERROR_M };
+  }
+
+  const accuracyM = fix.accuracyM ?? MAX_ACCURACY_M;
+  const getWarningDistanceM = (uncertaintyM: number): number =>
+    Math.max(NEAR_ZONE_DISTANCE_M, uncertaintyM + accuracyM);
+  const nearbyZones = findZonesWithin(data.zones, fix, getWarningDistanceM(data.maxZoneUncertaintyM)).filter(
+    ({ zone }) => isZoneInForce(zone, nowMs),
+  );
+  const nearClosed = nearbyZones.find(
+    ({ zone, distanceM }) =>
+      zone.restriction === 'closed' && distanceM <= getWarningDistanceM(zone.uncertaintyM),
+  );
+  if (nearClosed) {
+    const { zone, distanceM, bearingDeg } = nearClosed;
+    return { state: 'near_zone', zone, ...toRelativePosition(distanceM, bearingDeg) };
+  }
+
+  const legalHours = computeLegalHours(fix, nowMs, data.rules);
+  if (location.inlandM > INLAND_DISTANCE_M) return { state: 'inland', ...legalHours };
+
+  const nearCaution = nearbyZones.find(
+    ({ zone, distanceM }) => zone.restriction === 'caution' && distanceM <= zone.uncertaintyM,
+  );
+  if (nearCaution) return { state: 'caution_zone', zone: nearCaution.zone };
+
+  if (!data.coveredIntervals.some((interval) => isInCoastInterval(data.coast, interval, location.offsetM))) {
+    return { state: 'no_zone_data' };
+  }
+
+  const beach = data.beaches.findWithin(fix, NEAR_BEACH_DISTANCE_M).at(0);
+  if (beach && isInSeason(data.bathingSeason, nowMs)) {
+    return {
+      state: 'near_beach',
+      ...toRelativePosition(getDistanceM(fix, beach), getBearingDeg(fix, beach)),
+    };
+  }
+
+  return { state: 'legal', closesAtMs: legalHours.closesAtMs };
+}
+
+/** Decides whether spearfishing is legal at the fix now. The first matching state wins; see docs/zones.md. */
+export function evaluateGpsCheck(data: GpsCheckData, { access, fix, nowMs }: GpsCheckInput): GpsCheck {
+  if (access !== 'precise' && access !== 'approximate') return { state: 'no_access', access };
+  if (!fix) return { state: 'no_fix' };
+
+  const location = locateOnCoast(data.coast, fix);
+  const cause = findUncertaintyCause(access, fix, nowMs);
+  // Legal hours are computed only in Cyprus: a spoofed fix can lie where the sun does not set.
+  if (cause)
+    return { state: 'uncertain', cause, opensAtMs: location && findNextOpeningMs(fix, nowMs, data.rules) };
+  return location ? evaluateReliableFix(data, fix, location, nowMs) : { state: 'outside_waters' };
+}
