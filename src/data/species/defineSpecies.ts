@@ -15,6 +15,9 @@ const SPECIES_DEFAULTS = {
   lengthWeight: null,
   maxDepthM: null,
   lookAlikeIds: [],
+  distinguishingMarks: null,
+  dangerNote: null,
+  ruleNote: null,
 } satisfies Partial<Species>;
 
 type SpeciesDefinition = Partial<Species> & Omit<Species, keyof typeof SPECIES_DEFAULTS>;

@@ -43,4 +43,11 @@ export interface Species {
   /** The greatest depth recorded worldwide. */
   maxDepthM: number | null;
   lookAlikeIds: readonly string[];
+  idNotes: LocalizedText;
+  habitat: LocalizedText;
+  /** The marks that separate this species from each of its look-alikes. Null when it has none. */
+  distinguishingMarks: LocalizedText | null;
+  dangerNote: LocalizedText | null;
+  /** A rule or legal caution that the other fields cannot express. */
+  ruleNote: LocalizedText | null;
 }

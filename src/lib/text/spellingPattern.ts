@@ -57,8 +57,8 @@ const INCOMPLETE_DIGRAPH_SPELLINGS: Readonly<Partial<Record<string, string>>> = 
 };
 
 const DIGRAPHS = Object.keys(GREEK_SPELLINGS).filter((segment) => segment.length === 2);
-/** Matches a digraph, a doubled letter or a single letter. */
-const SEGMENT_PATTERN = new RegExp(`${DIGRAPHS.join('|')}|(.)\\1?`, 'gu');
+/** Matches a digraph, a doubled consonant or a single letter. */
+const SEGMENT_PATTERN = new RegExp(`${DIGRAPHS.join('|')}|([bdfgklmnprstvz])\\1|.`, 'gu');
 
 /**
  * Returns regular expression source that matches `term` itself and the Greek words that it may spell.
