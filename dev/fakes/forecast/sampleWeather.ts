@@ -2,7 +2,7 @@ import { daysInYear, millisecondsInDay, millisecondsInHour } from 'date-fns/cons
 
 import type { Coordinates } from '../../../src/lib/geo/coordinates';
 
-const { cos, exp, max, min, PI, round, sin } = Math;
+const { cos, exp, max, min, PI, round } = Math;
 
 const HOURS_IN_WEEK = 168;
 /** Monday 12:00 UTC, in hours from Thursday 00:00 UTC, where epoch weeks start. */
