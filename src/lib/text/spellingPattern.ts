@@ -48,7 +48,7 @@ const GREEK_SPELLINGS: Readonly<Partial<Record<string, string>>> = {
   ω: 'ο',
 };
 
-/** The last letter of a term may be the first half of a digraph that is still being typed. */
+/** The last letter of a longer term may be the first half of a digraph that is still being typed. */
 const INCOMPLETE_DIGRAPH_SPELLINGS: Readonly<Partial<Record<string, string>>> = {
   k: 'ξ|χ',
   n: 'γ',
