@@ -1,15 +1,13 @@
 import { createContext, useContext, type ComponentType } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
+import type { PickerState } from '../../lib/time/pickerSelection';
+
 /**
  * A modal picker that opens when it mounts; unmount it from either callback. It shows Cyprus time, whatever the
  * phone's time zone. `date` mode keeps the time of day of `valueMs`, and `time` mode keeps its calendar day.
  */
-export interface DateTimePickerProps {
-  mode: 'date' | 'time';
-  valueMs: number;
-  minimumMs?: number;
-  maximumMs?: number;
+export interface DateTimePickerProps extends PickerState {
   /** `timeMs` is clamped to `minimumMs` and `maximumMs`. */
   onConfirm(timeMs: number): void;
   onCancel(): void;
