@@ -9,6 +9,8 @@ const HOURS_IN_WEEK = 168;
 const FRONT_PEAK_HOUR = 108;
 const WEST_LON = 32.3;
 const EAST_LON = 34.1;
+/** The morning land breeze is strong near Cape Kiti, so that every day has a drift hazard. */
+const LAND_BREEZE_LON = 33.57;
 const WEATHER_CODES = { clear: 0, overcast: 3, rain: 63, thunderstorm: 95 };
 
 /** The island-wide state of one hour. Every factor is between 0 and 1. */
@@ -17,14 +19,16 @@ export interface WeatherFactors {
   airSeason: number;
   seaSeason: number;
   seaBreeze: number;
+  landBreeze: number;
   backgroundSwell: number;
   front: number;
   frontSwell: number;
 }
 
-/** What distinguishes one position from another. Both factors are between 0 and 1. */
+/** What distinguishes one position from another. Every factor is between 0 and 1. */
 export interface SiteFactors {
   exposure: number;
+  landBreezeExposure: number;
   variation: number;
 }
 
@@ -62,6 +66,7 @@ export function computeWeatherFactors(timeMs: number, isStorm: boolean): Weather
     airSeason: computeCycle(epochYear - 0.58),
     seaSeason: computeCycle(epochYear - 0.64),
     seaBreeze: computeGaussian(utcHour - 12.5, 3.4) * (0.7 + 0.3 * computeCycle(epochDay / 3.1)),
+    landBreeze: computeGaussian(utcHour - 5.5, 3.5),
     backgroundSwell: computeCycle(epochDay / 4.3),
     front: isStorm ? 1 : computeGaussian(hoursFromFront, 10),
     frontSwell: isStorm ? 1 : computeGaussian(hoursFromFront - 6, 17),
@@ -71,16 +76,24 @@ export function computeWeatherFactors(timeMs: number, isStorm: boolean): Weather
 export function computeSiteFactors({ lat, lon }: Coordinates): SiteFactors {
   const variation = computeCycle(lat * 23.7 + lon * 31.3);
   const westFraction = clampToUnit((EAST_LON - lon) / (EAST_LON - WEST_LON));
-  return { variation, exposure: (0.12 + 0.88 * westFraction ** 2) * (0.5 + 0.5 * variation) };
+  return {
+    variation,
+    exposure: (0.06 + 0.94 * westFraction ** 3) * (0.4 + 0.6 * variation),
+    landBreezeExposure: computeGaussian(lon - LAND_BREEZE_LON, 0.12),
+  };
 }
 
 type VariableModel = (weather: WeatherFactors, site: SiteFactors) => number;
 
 const computeSwellHeightM: VariableModel = ({ backgroundSwell, frontSwell }, { exposure }) =>
-  roundToHundredth(0.04 + exposure * (0.35 + 0.35 * backgroundSwell) + frontSwell * (0.5 + exposure));
+  roundToHundredth(
+    1.2 * exposure + backgroundSwell * (0.15 + 0.15 * exposure) + frontSwell * (0.5 + 0.5 * exposure),
+  );
 
-const computeWindSpeedKmh: VariableModel = ({ seaBreeze, front }, { exposure, variation }) =>
-  roundToTenth(3 + 5 * variation + seaBreeze * (11 + 12 * exposure) * (1 - front) + 36 * front);
+const computeWindSpeedKmh: VariableModel = ({ seaBreeze, landBreeze, front }, site) => {
+  const breezeKmh = seaBreeze * (11 + 12 * site.exposure) + 20 * landBreeze * site.landBreezeExposure;
+  return roundToTenth(3 + 5 * site.variation + breezeKmh * (1 - front) + 36 * front);
+};
 
 /** The sample value of each Open-Meteo hourly variable, in its default unit. */
 export const VARIABLE_MODELS = {
@@ -88,7 +101,7 @@ export const VARIABLE_MODELS = {
     roundToHundredth(
       0.05 +
         computeSwellHeightM(weather, site) +
-        weather.seaBreeze * (0.2 + 0.5 * site.exposure) +
+        weather.seaBreeze * (0.2 + 0.2 * site.exposure) +
         weather.front,
     ),
   wave_direction: (_weather, { exposure }) => round(205 + 70 * exposure),
