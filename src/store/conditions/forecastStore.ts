@@ -80,7 +80,10 @@ export function createForecastStore(services: Pick<Services, 'clock' | 'fetch' |
         if (shouldStopRefresh(run.attemptFailures)) break;
       }
       activeRun = null;
-      set({ progress: null, lastOutcome: getOutcome(run) });
+      const outcome = getOutcome(run);
+      // A retry after a failure is never throttled.
+      if (outcome.failure !== null) lastManualRefreshMs = null;
+      set({ progress: null, lastOutcome: outcome });
     }
 
     return {
