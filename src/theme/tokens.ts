@@ -4,6 +4,7 @@ export const RADIUS = { badge: 8, control: 12, card: 18, sheet: 24, pill: 999 } 
 
 export const TOUCH_TARGET = 48;
 export const MAIN_ACTION_HEIGHT = 56;
+export const TAB_BAR_HEIGHT = 60;
 export const TRANSITION_MS = 200;
 
 /** For controls that float over the map or a list. */

@@ -1,0 +1,35 @@
+import { useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { PlatformComponentsContext, type PlatformComponents } from './src/features/platform/PlatformComponents';
+import { ServicesContext } from './src/hooks/useServices';
+import { StoresContext } from './src/hooks/useStores';
+import type { Services } from './src/services/Services';
+import { AppearanceProvider } from './src/shell/AppearanceProvider';
+import { AppShell } from './src/shell/AppShell';
+import { createStores } from './src/store/stores';
+
+interface AppProps {
+  services: Services;
+  components: PlatformComponents;
+}
+
+export function App({ services, components }: AppProps): ReactElement {
+  const [stores] = useState(() => createStores(services));
+  return (
+    <ServicesContext value={services}>
+      <StoresContext value={stores}>
+        <PlatformComponentsContext value={components}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <AppearanceProvider>
+                <AppShell />
+              </AppearanceProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </PlatformComponentsContext>
+      </StoresContext>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,3 @@
+export function ForecastMonitor(): null {
+  return null;
+}

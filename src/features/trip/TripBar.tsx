@@ -1,0 +1,3 @@
+export function TripBar(): null {
+  return null;
+}

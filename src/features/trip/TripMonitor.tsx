@@ -1,0 +1,3 @@
+export function TripMonitor(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GpsAlertBar(): null {
+  return null;
+}

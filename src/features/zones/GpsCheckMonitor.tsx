@@ -1,0 +1,3 @@
+export function GpsCheckMonitor(): null {
+  return null;
+}
