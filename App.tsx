@@ -2,7 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { PlatformComponentsContext, type PlatformComponents } from './src/features/platform/PlatformComponents';
+import {
+  PlatformComponentsContext,
+  type PlatformComponents,
+} from './src/features/platform/PlatformComponents';
 import { ServicesContext } from './src/hooks/useServices';
 import { StoresContext } from './src/hooks/useStores';
 import type { Services } from './src/services/Services';

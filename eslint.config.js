@@ -60,6 +60,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
       // tsc checks imports; these rules would parse every dependency again.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

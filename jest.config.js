@@ -31,6 +31,7 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
     testPathIgnorePatterns: [LOGIC_TEST_PATTERN],
     resolver: '<rootDir>/jest.resolver.js',
+    fakeTimers: { enableGlobally: true },
     transform: {
       '\\.mjs$': 'babel-jest',
       '\\.(pbf|pmtiles)$': 'jest-expo/src/preset/assetFileTransformer.js',

@@ -9,6 +9,9 @@ export function useChangeSettings(): (changes: Partial<Settings>) => void {
   const showToast = useShowToast();
 
   return (changes) => {
-    settings.getState().changeSettings(changes).catch(() => showToast({ kind: 'error', message: t('common.saveFailed') }));
+    settings
+      .getState()
+      .changeSettings(changes)
+      .catch(() => showToast({ kind: 'error', message: t('common.saveFailed') }));
   };
 }

@@ -1,6 +1,17 @@
 import type { UnitSystem, WindUnit } from '../lib/settings/settings';
 import type { Language } from '../lib/text/localizedText';
-import { convertCurrentSpeed, convertDepth, convertDistance, convertFishLength, convertMinimumLength, convertTemperature, convertWaveHeight, convertWeight, convertWindSpeed, type Quantity } from '../lib/units/quantity';
+import {
+  convertCurrentSpeed,
+  convertDepth,
+  convertDistance,
+  convertFishLength,
+  convertMinimumLength,
+  convertTemperature,
+  convertWaveHeight,
+  convertWeight,
+  convertWindSpeed,
+  type Quantity,
+} from '../lib/units/quantity';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -18,7 +29,11 @@ export interface QuantityFormatters {
   formatWeight(weightGrams: number): string;
 }
 
-export function createQuantityFormatters(language: Language, units: UnitSystem, windUnit: WindUnit): QuantityFormatters {
+export function createQuantityFormatters(
+  language: Language,
+  units: UnitSystem,
+  windUnit: WindUnit,
+): QuantityFormatters {
   const decimalSeparator = language === 'el' ? ',' : '.';
 
   function formatNumber(value: number, decimalCount = 0): string {

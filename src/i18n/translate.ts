@@ -11,7 +11,9 @@ interface PluralMessage {
 }
 
 type MessagePaths<Messages> = {
-  [Key in keyof Messages & string]: Messages[Key] extends string | PluralMessage ? Key : `${Key}.${MessagePaths<Messages[Key]>}`;
+  [Key in keyof Messages & string]: Messages[Key] extends string | PluralMessage
+    ? Key
+    : `${Key}.${MessagePaths<Messages[Key]>}`;
 }[keyof Messages & string];
 
 export type MessageKey = MessagePaths<typeof EN_MESSAGES>;

@@ -31,29 +31,33 @@ export function RootNavigator(): ReactElement {
   const isSafetyAcknowledged = useSetting('safetyAcknowledged');
   return (
     <ThemedNavigationContainer>
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {isSafetyAcknowledged ? (<>
-<Stack.Screen name="Tabs" component={MainTabs} />
-<Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
-<Stack.Screen name="Week" component={WeekScreen} />
-<Stack.Screen name="OwnSpots" component={OwnSpotsScreen} />
-<Stack.Screen name="OwnSpotForm" component={OwnSpotFormScreen} />
-<Stack.Screen name="Trip" component={TripScreen} />
-<Stack.Screen name="SpeciesDetail" component={SpeciesDetailScreen} />
-<Stack.Screen name="Rules" component={RulesScreen} />
-<Stack.Screen name="CatchForm" component={CatchFormScreen} />
-<Stack.Screen name="LogSummary" component={LogSummaryScreen} />
-<Stack.Screen name="Inspection" component={InspectionScreen} />
-<Stack.Screen name="Backup" component={BackupScreen} />
-<Stack.Screen name="Timer" component={TimerScreen} />
-<Stack.Screen name="TimerHistory" component={TimerHistoryScreen} />
-<Stack.Screen name="Settings" component={SettingsScreen} />
-<Stack.Screen name="About" component={AboutScreen} />
-<Stack.Screen name="SafetyNotice" component={SafetyNoticeScreen} />
-</>) : (<Stack.Screen name="Welcome" component={WelcomeScreen} />)}
-<Stack.Screen name="Emergency" component={EmergencyScreen} />
-<Stack.Screen name="FirstAid" component={FirstAidScreen} />
-    </Stack.Navigator>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isSafetyAcknowledged ? (
+          <>
+            <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
+            <Stack.Screen name="Week" component={WeekScreen} />
+            <Stack.Screen name="OwnSpots" component={OwnSpotsScreen} />
+            <Stack.Screen name="OwnSpotForm" component={OwnSpotFormScreen} />
+            <Stack.Screen name="Trip" component={TripScreen} />
+            <Stack.Screen name="SpeciesDetail" component={SpeciesDetailScreen} />
+            <Stack.Screen name="Rules" component={RulesScreen} />
+            <Stack.Screen name="CatchForm" component={CatchFormScreen} />
+            <Stack.Screen name="LogSummary" component={LogSummaryScreen} />
+            <Stack.Screen name="Inspection" component={InspectionScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="Timer" component={TimerScreen} />
+            <Stack.Screen name="TimerHistory" component={TimerHistoryScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="SafetyNotice" component={SafetyNoticeScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        )}
+        <Stack.Screen name="Emergency" component={EmergencyScreen} />
+        <Stack.Screen name="FirstAid" component={FirstAidScreen} />
+      </Stack.Navigator>
     </ThemedNavigationContainer>
   );
 }

@@ -41,7 +41,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           const isSelected = index === state.index;
           const color = isSelected ? palette.accent.text : palette.textMuted;
           return (
-            <Touchable key={route.key} role="tab" aria-label={t(`tabs.${name}`)} aria-selected={isSelected} onPress={() => selectTab(route)} style={styles.tab}>
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={t(`tabs.${name}`)}
+              aria-selected={isSelected}
+              onPress={() => selectTab(route)}
+              style={styles.tab}
+            >
               <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
                 <Icon name={TAB_ICONS[name]} color={color} />
               </View>
@@ -57,7 +64,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const useStyles = createStylesHook((palette) => ({
-  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
   tab: { flex: 1, height: TAB_BAR_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: 2 },
   indicator: { overflow: 'hidden', paddingHorizontal: SPACING.lg, paddingVertical: 2, borderRadius: 14 },
   selectedIndicator: { backgroundColor: palette.accent.soft },

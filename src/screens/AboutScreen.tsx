@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
 export function AboutScreen(): ReactElement {
-  return <Screen><StackHeader title="About" /></Screen>;
+  return (
+    <Screen>
+      <StackHeader title="About" />
+    </Screen>
+  );
 }

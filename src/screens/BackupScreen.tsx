@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
 export function BackupScreen(): ReactElement {
-  return <Screen><StackHeader title="Backup" /></Screen>;
+  return (
+    <Screen>
+      <StackHeader title="Backup" />
+    </Screen>
+  );
 }

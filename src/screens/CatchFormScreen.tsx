@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
 export function CatchFormScreen(): ReactElement {
-  return <Screen><StackHeader title="CatchForm" /></Screen>;
+  return (
+    <Screen>
+      <StackHeader title="CatchForm" />
+    </Screen>
+  );
 }

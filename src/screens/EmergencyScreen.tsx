@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
 export function EmergencyScreen(): ReactElement {
-  return <Screen><StackHeader title="Emergency" /></Screen>;
+  return (
+    <Screen>
+      <StackHeader title="Emergency" />
+    </Screen>
+  );
 }

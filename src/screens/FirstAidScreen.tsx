@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
 export function FirstAidScreen(): ReactElement {
-  return <Screen><StackHeader title="FirstAid" /></Screen>;
+  return (
+    <Screen>
+      <StackHeader title="FirstAid" />
+    </Screen>
+  );
 }

@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/TabHeader';
 
 export function FishScreen(): ReactElement {
-  return <Screen><TabHeader title="Fish" /></Screen>;
+  return (
+    <Screen>
+      <TabHeader title="Fish" />
+    </Screen>
+  );
 }

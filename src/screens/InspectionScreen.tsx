@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
 export function InspectionScreen(): ReactElement {
-  return <Screen><StackHeader title="Inspection" /></Screen>;
+  return (
+    <Screen>
+      <StackHeader title="Inspection" />
+    </Screen>
+  );
 }

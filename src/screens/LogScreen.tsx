@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/TabHeader';
 
 export function LogScreen(): ReactElement {
-  return <Screen><TabHeader title="Log" /></Screen>;
+  return (
+    <Screen>
+      <TabHeader title="Log" />
+    </Screen>
+  );
 }

@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
 export function LogSummaryScreen(): ReactElement {
-  return <Screen><StackHeader title="LogSummary" /></Screen>;
+  return (
+    <Screen>
+      <StackHeader title="LogSummary" />
+    </Screen>
+  );
 }

@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/TabHeader';
 
 export function MapScreen(): ReactElement {
-  return <Screen><TabHeader title="Map" /></Screen>;
+  return (
+    <Screen>
+      <TabHeader title="Map" />
+    </Screen>
+  );
 }

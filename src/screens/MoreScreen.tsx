@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/TabHeader';
 
 export function MoreScreen(): ReactElement {
-  return <Screen><TabHeader title="More" /></Screen>;
+  return (
+    <Screen>
+      <TabHeader title="More" />
+    </Screen>
+  );
 }

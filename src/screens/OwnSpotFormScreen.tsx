@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
 export function OwnSpotFormScreen(): ReactElement {
-  return <Screen><StackHeader title="OwnSpotForm" /></Screen>;
+  return (
+    <Screen>
+      <StackHeader title="OwnSpotForm" />
+    </Screen>
+  );
 }

@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
 export function OwnSpotsScreen(): ReactElement {
-  return <Screen><StackHeader title="OwnSpots" /></Screen>;
+  return (
+    <Screen>
+      <StackHeader title="OwnSpots" />
+    </Screen>
+  );
 }

@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
 export function RulesScreen(): ReactElement {
-  return <Screen><StackHeader title="Rules" /></Screen>;
+  return (
+    <Screen>
+      <StackHeader title="Rules" />
+    </Screen>
+  );
 }

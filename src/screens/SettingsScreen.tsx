@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
 export function SettingsScreen(): ReactElement {
-  return <Screen><StackHeader title="Settings" /></Screen>;
+  return (
+    <Screen>
+      <StackHeader title="Settings" />
+    </Screen>
+  );
 }

@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
 export function SpeciesDetailScreen(): ReactElement {
-  return <Screen><StackHeader title="SpeciesDetail" /></Screen>;
+  return (
+    <Screen>
+      <StackHeader title="SpeciesDetail" />
+    </Screen>
+  );
 }

@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
 export function SpotDetailScreen(): ReactElement {
-  return <Screen><StackHeader title="SpotDetail" /></Screen>;
+  return (
+    <Screen>
+      <StackHeader title="SpotDetail" />
+    </Screen>
+  );
 }

@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
 export function TimerHistoryScreen(): ReactElement {
-  return <Screen><StackHeader title="TimerHistory" /></Screen>;
+  return (
+    <Screen>
+      <StackHeader title="TimerHistory" />
+    </Screen>
+  );
 }

@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
 export function TimerScreen(): ReactElement {
-  return <Screen><StackHeader title="Timer" /></Screen>;
+  return (
+    <Screen>
+      <StackHeader title="Timer" />
+    </Screen>
+  );
 }

@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/TabHeader';
 
 export function TodayScreen(): ReactElement {
-  return <Screen><TabHeader title="Today" /></Screen>;
+  return (
+    <Screen>
+      <TabHeader title="Today" />
+    </Screen>
+  );
 }

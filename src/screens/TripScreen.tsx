@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
 export function TripScreen(): ReactElement {
-  return <Screen><StackHeader title="Trip" /></Screen>;
+  return (
+    <Screen>
+      <StackHeader title="Trip" />
+    </Screen>
+  );
 }

@@ -4,5 +4,9 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
 export function WeekScreen(): ReactElement {
-  return <Screen><StackHeader title="Week" /></Screen>;
+  return (
+    <Screen>
+      <StackHeader title="Week" />
+    </Screen>
+  );
 }

@@ -19,7 +19,10 @@ export function WelcomeScreen(): ReactElement {
         <SafetyAdvice />
       </ScreenScroll>
       <ScreenFooter>
-        <Button label={t('safety.acknowledge')} onPress={() => changeSettings({ safetyAcknowledged: true })} />
+        <Button
+          label={t('safety.acknowledge')}
+          onPress={() => changeSettings({ safetyAcknowledged: true })}
+        />
       </ScreenFooter>
     </Screen>
   );

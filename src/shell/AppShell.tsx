@@ -11,10 +11,12 @@ import { CrashNavigator } from '../navigation/CrashNavigator';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { HeaderAlertContext } from '../ui/HeaderBar';
 import { DeviceMonitor } from './DeviceMonitor';
+import { useNotificationChannels } from './useNotificationChannels';
 import { useStartup } from './useStartup';
 
 export function AppShell(): ReactElement | null {
   const isReady = useStartup();
+  useNotificationChannels();
   if (!isReady) return null;
 
   return (

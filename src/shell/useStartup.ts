@@ -14,7 +14,13 @@ import { useStores } from '../hooks/useStores';
 /** After this the app opens with defaults, so that a stalled read never hides SOS behind the splash screen. */
 const STARTUP_TIMEOUT_MS = 3000;
 
-const FONTS = { Inter_400Regular, Inter_400Regular_Italic, Inter_600SemiBold, Inter_700Bold, ...MaterialCommunityIcons.font };
+const FONTS = {
+  Inter_400Regular,
+  Inter_400Regular_Italic,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  ...MaterialCommunityIcons.font,
+};
 
 /** Loads fonts and settings, then hides the splash screen. Returns whether the app can render. */
 export function useStartup(): boolean {

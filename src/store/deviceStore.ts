@@ -13,7 +13,11 @@ export interface DeviceState {
   startMonitoring(): Unsubscribe;
 }
 
-export function createDeviceStore({ clock, network, lifecycle }: Pick<Services, 'clock' | 'network' | 'lifecycle'>): StoreApi<DeviceState> {
+export function createDeviceStore({
+  clock,
+  network,
+  lifecycle,
+}: Pick<Services, 'clock' | 'network' | 'lifecycle'>): StoreApi<DeviceState> {
   return createStore<DeviceState>((set) => ({
     nowMs: clock.getNowMs(),
     isConnected: null,

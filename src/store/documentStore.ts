@@ -1,7 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '../services/KeyValueStorage';
-import { createDocumentRepository, type DocumentDefinition, type LoadedDocument } from '../storage/documentRepository';
+import {
+  createDocumentRepository,
+  type DocumentDefinition,
+  type LoadedDocument,
+} from '../storage/documentRepository';
 
 export interface DocumentState<T> extends LoadedDocument<T> {
   isLoaded: boolean;
@@ -12,7 +16,10 @@ export interface DocumentState<T> extends LoadedDocument<T> {
 
 export type DocumentStore<T> = StoreApi<DocumentState<T>>;
 
-export function createDocumentStore<T>(storage: KeyValueStorage, definition: DocumentDefinition<T>): DocumentStore<T> {
+export function createDocumentStore<T>(
+  storage: KeyValueStorage,
+  definition: DocumentDefinition<T>,
+): DocumentStore<T> {
   const repository = createDocumentRepository(storage, definition);
   return createStore<DocumentState<T>>((set) => ({
     value: definition.defaultValue,

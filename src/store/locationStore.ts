@@ -20,7 +20,11 @@ export interface LocationState {
   requestAccess(): Promise<void>;
 }
 
-export function createLocationStore({ location, lifecycle, links }: Pick<Services, 'location' | 'lifecycle' | 'links'>): StoreApi<LocationState> {
+export function createLocationStore({
+  location,
+  lifecycle,
+  links,
+}: Pick<Services, 'location' | 'lifecycle' | 'links'>): StoreApi<LocationState> {
   return createStore<LocationState>((set, get) => {
     let retainCount = 0;
     let stopWatch: Unsubscribe | null = null;

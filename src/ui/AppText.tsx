@@ -18,7 +18,16 @@ function removeAcuteAccents(text: string): string {
   return text.normalize('NFD').replaceAll('\u0301', '').normalize('NFC');
 }
 
-export function AppText({ variant = 'body', face, color, isMuted, isCentered, style, children, ...textProps }: AppTextProps): ReactElement {
+export function AppText({
+  variant = 'body',
+  face,
+  color,
+  isMuted,
+  isCentered,
+  style,
+  children,
+  ...textProps
+}: AppTextProps): ReactElement {
   const palette = usePalette();
   const { face: defaultFace, fontSize, lineHeight, letterSpacing, maxScale } = TEXT_VARIANTS[variant];
   const isUppercase = variant === 'overline';

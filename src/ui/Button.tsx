@@ -31,7 +31,16 @@ function getButtonColors(palette: Palette, variant: ButtonVariant): { background
   }
 }
 
-export function Button({ label, icon, variant = 'primary', isCompact, isBusy, disabled, style, ...touchableProps }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isCompact,
+  isBusy,
+  disabled,
+  style,
+  ...touchableProps
+}: ButtonProps): ReactElement {
   const colors = getButtonColors(usePalette(), variant);
   return (
     <Touchable
@@ -51,7 +60,15 @@ export function Button({ label, icon, variant = 'primary', isCompact, isBusy, di
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, borderRadius: RADIUS.control },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
   large: { minHeight: MAIN_ACTION_HEIGHT, borderRadius: RADIUS.card },
   label: { flexShrink: 1 },
 });

@@ -24,5 +24,12 @@ export function Card({ title, style, children, ...viewProps }: CardProps): React
 }
 
 const useStyles = createStylesHook((palette) => ({
-  card: { gap: SPACING.sm, padding: SPACING.lg, borderRadius: RADIUS.card, borderWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
+  card: {
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
 }));

@@ -18,7 +18,12 @@ export function Chip({ label, isSelected, icon, style, ...touchableProps }: Chip
   const styles = useStyles();
   const contentColor = isSelected ? palette.onInverse : palette.text;
   return (
-    <Touchable aria-label={label} aria-selected={isSelected} style={[styles.chip, isSelected && styles.selected, style]} {...touchableProps}>
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      style={[styles.chip, isSelected && styles.selected, style]}
+      {...touchableProps}
+    >
       {icon && <Icon name={icon} size={18} color={contentColor} />}
       <AppText variant="caption" face="semibold" color={contentColor}>
         {label}
@@ -28,6 +33,16 @@ export function Chip({ label, isSelected, icon, style, ...touchableProps }: Chip
 }
 
 const useStyles = createStylesHook((palette) => ({
-  chip: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.pill, borderWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
   selected: { borderColor: palette.inverse, backgroundColor: palette.inverse },
 }));

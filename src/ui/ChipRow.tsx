@@ -6,7 +6,13 @@ import { SPACING } from '../theme/tokens';
 /** Scrolls sideways to the screen edges. Its parent must have the screen gutter as padding. */
 export function ChipRow({ children }: PropsWithChildren): ReactElement {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroll} contentContainerStyle={styles.content}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.content}
+    >
       {children}
     </ScrollView>
   );

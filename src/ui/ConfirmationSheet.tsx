@@ -15,7 +15,14 @@ interface ConfirmationSheetProps {
 }
 
 /** Asks before an action that discards something. It is open while it is mounted. */
-export function ConfirmationSheet({ title, body, confirmLabel, cancelLabel, onConfirm, onCancel }: ConfirmationSheetProps): ReactElement {
+export function ConfirmationSheet({
+  title,
+  body,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+}: ConfirmationSheetProps): ReactElement {
   const { t } = useI18n();
   return (
     <Sheet title={title} onClose={onCancel}>

@@ -35,6 +35,11 @@ export function EmptyState({ title, body, icon, illustration, children }: EmptyS
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xxl },
+  container: {
+    alignItems: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xxl,
+  },
   text: { gap: SPACING.sm, alignSelf: 'stretch' },
 });

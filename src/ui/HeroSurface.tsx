@@ -10,7 +10,13 @@ import { RADIUS } from '../theme/tokens';
 export function HeroSurface({ style, children, ...viewProps }: ViewProps): ReactElement {
   const palette = usePalette();
   return (
-    <LinearGradient colors={palette.heroGradient} start={{ x: 0.2, y: 0 }} end={{ x: 0.7, y: 1 }} style={[styles.surface, style]} {...viewProps}>
+    <LinearGradient
+      colors={palette.heroGradient}
+      start={{ x: 0.2, y: 0 }}
+      end={{ x: 0.7, y: 1 }}
+      style={[styles.surface, style]}
+      {...viewProps}
+    >
       <View aria-hidden style={styles.waves}>
         <Svg width="100%" height="100%" viewBox="0 0 360 64" preserveAspectRatio="none">
           <Path d="M0 24C60 2 110 40 180 24S300 -4 360 10V64H0Z" fill={palette.onHero} opacity={0.06} />

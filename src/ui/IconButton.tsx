@@ -15,11 +15,22 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   color?: string;
 }
 
-export function IconButton({ icon, label, isPlain, color, style, ...touchableProps }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  isPlain,
+  color,
+  style,
+  ...touchableProps
+}: IconButtonProps): ReactElement {
   const palette = usePalette();
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} style={[styles.button, !isPlain && styles.outlined, style]} {...touchableProps}>
+    <Touchable
+      aria-label={label}
+      style={[styles.button, !isPlain && styles.outlined, style]}
+      {...touchableProps}
+    >
       <Icon name={icon} color={color ?? (isPlain ? palette.text : palette.accent.text)} />
     </Touchable>
   );

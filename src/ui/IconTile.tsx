@@ -14,7 +14,12 @@ interface IconTileProps {
 export function IconTile({ icon, tone = 'accent', size = 40 }: IconTileProps): ReactElement {
   const colors = usePalette()[tone];
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius: size * 0.3, backgroundColor: colors.soft }]}>
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, borderRadius: size * 0.3, backgroundColor: colors.soft },
+      ]}
+    >
       <Icon name={icon} size={Math.round(size * 0.55)} color={colors.text} />
     </View>
   );

@@ -14,7 +14,15 @@ export interface InputBoxProps extends TextInputProps {
 }
 
 /** The outlined text input inside `TextField` and `SearchField`. */
-export function InputBox({ leading, trailing, isInvalid, style, onFocus, onBlur, ...inputProps }: InputBoxProps): ReactElement {
+export function InputBox({
+  leading,
+  trailing,
+  isInvalid,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputBoxProps): ReactElement {
   const palette = usePalette();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -43,8 +51,22 @@ export function InputBox({ leading, trailing, isInvalid, style, onFocus, onBlur,
 }
 
 const useStyles = createStylesHook((palette) => ({
-  box: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.md, borderRadius: RADIUS.control, borderWidth: 1, borderColor: palette.controlBorder, backgroundColor: palette.surface },
-  focused: { borderColor: palette.accent.solid, outlineColor: palette.accent.solid, outlineWidth: 1, outlineStyle: 'solid' },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: palette.controlBorder,
+    backgroundColor: palette.surface,
+  },
+  focused: {
+    borderColor: palette.accent.solid,
+    outlineColor: palette.accent.solid,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+  },
   invalid: { borderColor: palette.poor.solid, outlineColor: palette.poor.solid },
   input: {
     flex: 1,

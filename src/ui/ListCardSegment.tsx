@@ -22,7 +22,13 @@ export function ListCardSegment({ isFirst, isLast, children }: ListCardSegmentPr
 }
 
 const useStyles = createStylesHook((palette) => ({
-  segment: { overflow: 'hidden', borderLeftWidth: 1, borderRightWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
+  segment: {
+    overflow: 'hidden',
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
 }));

@@ -46,6 +46,13 @@ export function ListRow({ title, subtitle, icon, tone, trailing, onPress }: List
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: MAIN_ACTION_HEIGHT, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: MAIN_ACTION_HEIGHT,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
   text: { flex: 1 },
 });

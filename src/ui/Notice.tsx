@@ -47,7 +47,12 @@ export function Notice({ title, body, tone = 'neutral', icon, children }: Notice
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderRadius: RADIUS.card },
+  notice: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.card,
+  },
   message: { flexDirection: 'row', gap: SPACING.md },
   text: { flex: 1, gap: 2 },
 });

@@ -17,7 +17,12 @@ export function ProgressBar({ fraction, tone = 'accent', height = 6 }: ProgressB
   const palette = usePalette();
   return (
     <View aria-hidden style={[styles.track, { height, backgroundColor: palette.neutral.soft }]}>
-      <View style={[styles.fill, { width: `${Math.min(1, fraction) * 100}%`, backgroundColor: palette[tone].solid }]} />
+      <View
+        style={[
+          styles.fill,
+          { width: `${Math.min(1, fraction) * 100}%`, backgroundColor: palette[tone].solid },
+        ]}
+      />
     </View>
   );
 }

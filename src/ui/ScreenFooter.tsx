@@ -9,9 +9,18 @@ import { SPACING } from '../theme/tokens';
 export function ScreenFooter({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   const styles = useStyles();
-  return <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>{children}</View>;
+  return (
+    <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>{children}</View>
+  );
 }
 
 const useStyles = createStylesHook((palette) => ({
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.background },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.background,
+  },
 }));

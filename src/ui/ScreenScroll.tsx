@@ -14,10 +14,16 @@ export function ScreenScroll({ contentContainerStyle, ...scrollProps }: ScreenSc
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }, contentContainerStyle]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: insets.bottom + SPACING.xl },
+        contentContainerStyle,
+      ]}
       {...scrollProps}
     />
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs } });
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+});

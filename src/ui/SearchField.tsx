@@ -29,7 +29,17 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
       autoCorrect={false}
       returnKeyType="search"
       leading={<Icon name="magnify" size={22} color={palette.textMuted} />}
-      trailing={value !== '' && <IconButton isPlain icon="close-circle" label={t('common.clearSearch')} color={palette.textMuted} onPress={() => onChangeText('')} />}
+      trailing={
+        value !== '' && (
+          <IconButton
+            isPlain
+            icon="close-circle"
+            label={t('common.clearSearch')}
+            color={palette.textMuted}
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
     />
   );
 }

@@ -14,14 +14,25 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string>({ label, options, value, onChange }: SegmentedControlProps<Value>): ReactElement {
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable key={option.value} role="radio" aria-checked={isSelected} onPress={() => onChange(option.value)} style={[styles.segment, isSelected && styles.selected]}>
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
             <AppText variant="caption" face="semibold" isCentered style={isSelected && styles.selectedLabel}>
               {option.label}
             </AppText>
@@ -33,8 +44,18 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
 }
 
 const useStyles = createStylesHook((palette) => ({
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.control, backgroundColor: palette.neutral.soft },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.sm, borderRadius: RADIUS.control },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADIUS.control,
+    backgroundColor: palette.neutral.soft,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
   selected: { backgroundColor: palette.inverse },
   selectedLabel: { color: palette.onInverse },
 }));

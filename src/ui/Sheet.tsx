@@ -25,9 +25,15 @@ export function Sheet({ title, onClose, isFullHeight, children }: SheetProps): R
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + SPACING.xl }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top + SPACING.xl }]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Animated.View entering={FadeInDown.duration(TRANSITION_MS)} style={[styles.sheet, isFullHeight && styles.fullHeight]}>
+        <Animated.View
+          entering={FadeInDown.duration(TRANSITION_MS)}
+          style={[styles.sheet, isFullHeight && styles.fullHeight]}
+        >
           <View style={styles.header}>
             <AppText variant="heading" role="heading" style={styles.title}>
               {title}
@@ -43,8 +49,20 @@ export function Sheet({ title, onClose, isFullHeight, children }: SheetProps): R
 
 const useStyles = createStylesHook((palette) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.backdrop },
-  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, backgroundColor: palette.background },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: palette.background,
+  },
   fullHeight: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
   title: { flex: 1 },
 }));

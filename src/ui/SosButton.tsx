@@ -13,7 +13,12 @@ export function SosButton({ style }: { style?: StyleProp<ViewStyle> }): ReactEle
   const navigation = useNavigation();
   const styles = useStyles();
   return (
-    <Touchable aria-label={t('common.sos')} accessibilityHint={t('common.sosHint')} onPress={() => navigation.navigate('Emergency')} style={[styles.button, style]}>
+    <Touchable
+      aria-label={t('common.sos')}
+      accessibilityHint={t('common.sosHint')}
+      onPress={() => navigation.navigate('Emergency')}
+      style={[styles.button, style]}
+    >
       <AppText variant="label" face="bold" maxFontSizeMultiplier={1.3} style={styles.label}>
         {t('common.sos')}
       </AppText>
@@ -22,6 +27,12 @@ export function SosButton({ style }: { style?: StyleProp<ViewStyle> }): ReactEle
 }
 
 const useStyles = createStylesHook((palette) => ({
-  button: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.md, borderRadius: RADIUS.card, backgroundColor: palette.poor.soft },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.poor.soft,
+  },
   label: { color: palette.poor.text },
 }));

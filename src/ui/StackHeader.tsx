@@ -23,7 +23,14 @@ export function StackHeader({ title, actions, color, hasSos = true }: StackHeade
   const navigation = useNavigation();
   return (
     <HeaderBar>
-      <IconButton isPlain icon="arrow-left" label={t('common.back')} color={color} onPress={() => navigation.goBack()} style={styles.back} />
+      <IconButton
+        isPlain
+        icon="arrow-left"
+        label={t('common.back')}
+        color={color}
+        onPress={() => navigation.goBack()}
+        style={styles.back}
+      />
       <View style={styles.title}>
         {title !== undefined && (
           <AppText variant="heading" role="heading" numberOfLines={2} color={color}>

@@ -18,7 +18,13 @@ export function TextField({ label, hint, error, unit, ...inputProps }: TextField
   );
   return (
     <Field label={label} hint={hint} error={error}>
-      <InputBox aria-label={label} accessibilityHint={error ?? hint} isInvalid={error !== undefined} trailing={unitLabel} {...inputProps} />
+      <InputBox
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        isInvalid={error !== undefined}
+        trailing={unitLabel}
+        {...inputProps}
+      />
     </Field>
   );
 }

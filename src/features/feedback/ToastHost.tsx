@@ -8,7 +8,14 @@ import { useStores } from '../../hooks/useStores';
 import { useI18n } from '../../i18n/I18nContext';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { usePalette } from '../../theme/ThemeContext';
-import { FLOATING_SHADOW, MAIN_ACTION_HEIGHT, RADIUS, SPACING, TAB_BAR_HEIGHT, TRANSITION_MS } from '../../theme/tokens';
+import {
+  FLOATING_SHADOW,
+  MAIN_ACTION_HEIGHT,
+  RADIUS,
+  SPACING,
+  TAB_BAR_HEIGHT,
+  TRANSITION_MS,
+} from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
@@ -30,7 +37,10 @@ export function ToastHost(): ReactElement | null {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeout = setTimeout(dismissToast, toast.action || toast.kind === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS);
+    const timeout = setTimeout(
+      dismissToast,
+      toast.action || toast.kind === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
     return () => clearTimeout(timeout);
   }, [toast, dismissToast]);
 
@@ -43,7 +53,10 @@ export function ToastHost(): ReactElement | null {
   }
 
   return (
-    <Animated.View entering={FadeInDown.duration(TRANSITION_MS)} style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <Animated.View
+      entering={FadeInDown.duration(TRANSITION_MS)}
+      style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       <Icon name={ICONS[kind]} size={20} color={onInverse} />
       <AppText role="alert" variant="caption" face="semibold" color={onInverse} style={styles.message}>
         {message}
@@ -62,7 +75,18 @@ export function ToastHost(): ReactElement | null {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  toast: { ...FLOATING_SHADOW, position: 'absolute', left: SPACING.lg, right: SPACING.lg, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.lg, borderRadius: RADIUS.card, backgroundColor: palette.inverse },
+  toast: {
+    ...FLOATING_SHADOW,
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.inverse,
+  },
   message: { flex: 1, paddingVertical: SPACING.lg },
   action: { justifyContent: 'center', paddingHorizontal: SPACING.lg },
   actionLabel: { textDecorationLine: 'underline' },

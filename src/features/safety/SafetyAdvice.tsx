@@ -10,7 +10,11 @@ export function SafetyAdvice(): ReactElement {
     <ListCard>
       <ListRow icon="account-multiple" title={t('safety.buddy.title')} subtitle={t('safety.buddy.body')} />
       <ListRow icon="diving-scuba-flag" title={t('safety.buoy.title')} subtitle={t('safety.buoy.body')} />
-      <ListRow icon="scale-balance" title={t('safety.unofficial.title')} subtitle={t('safety.unofficial.body')} />
+      <ListRow
+        icon="scale-balance"
+        title={t('safety.unofficial.title')}
+        subtitle={t('safety.unofficial.body')}
+      />
     </ListCard>
   );
 }

@@ -19,7 +19,34 @@ import { today } from './today';
 import { trip } from './trip';
 import { week } from './week';
 import { zones } from './zones';
-import { common, compass, tabs } from './common';
+import { channels, common, compass, tabs } from './common';
 import { crash, safety } from './safety';
 
-export const EL_MESSAGES: typeof EN_MESSAGES = {about,backup,catchForm,common,compass,conditions,crash,emergency,gps,inspection,log,map,more,ownSpots,rules,safety,settings,species,spot,tabs,timer,today,trip,week,zones };
+export const EL_MESSAGES: typeof EN_MESSAGES = {
+  about,
+  backup,
+  catchForm,
+  channels,
+  common,
+  compass,
+  conditions,
+  crash,
+  emergency,
+  gps,
+  inspection,
+  log,
+  map,
+  more,
+  ownSpots,
+  rules,
+  safety,
+  settings,
+  species,
+  spot,
+  tabs,
+  timer,
+  today,
+  trip,
+  week,
+  zones,
+};

@@ -3,8 +3,14 @@ export const safety = {
   appName: 'Bounatsa',
   tagline: 'Sea, rules and catch log for spearfishers and freedivers in Cyprus.',
   heading: 'Before you dive',
-  buddy: { title: 'Never dive alone', body: 'One up, one down. Watch your buddy for 30 seconds after every dive.' },
-  buoy: { title: 'Always use a surface buoy', body: "Boats can't see you without it. Fly the flag and stay close to it." },
+  buddy: {
+    title: 'Never dive alone',
+    body: 'One up, one down. Watch your buddy for 30 seconds after every dive.',
+  },
+  buoy: {
+    title: 'Always use a surface buoy',
+    body: "Boats can't see you without it. Fly the flag and stay close to it.",
+  },
   unofficial: {
     title: 'This app is not official',
     body: 'Forecasts are estimates and rules change. Judge the sea yourself, and confirm the rules with the fisheries department.',

@@ -1,3 +1,4 @@
+import { getBeaufortForce } from '../conditions/wind';
 import type { UnitSystem, WindUnit } from '../settings/settings';
 
 export const MM_PER_INCH = 25.4;
@@ -5,9 +6,6 @@ export const GRAMS_PER_POUND = 453.59237;
 const METRES_PER_FOOT = 0.3048;
 const METRES_PER_MILE = 1609.344;
 const KMH_PER_KNOT = 1.852;
-
-/** The lowest whole km/h of Beaufort forces 1 to 12. */
-const BEAUFORT_THRESHOLDS_KMH = [1, 6, 12, 20, 29, 39, 50, 62, 75, 89, 103, 118];
 
 /** A value converted to the user's unit, and the number of decimals to show. */
 export interface Quantity {
@@ -55,10 +53,8 @@ export function convertWindSpeed(speedKmh: number, windUnit: WindUnit): Quantity
       return { value: speedKmh, unit: 'km/h', decimalCount: 0 };
     case 'knots':
       return { value: speedKmh / KMH_PER_KNOT, unit: 'kn', decimalCount: 0 };
-    case 'beaufort': {
-      const force = BEAUFORT_THRESHOLDS_KMH.filter((threshold) => Math.round(speedKmh) >= threshold).length;
-      return { value: force, unit: 'Bft', decimalCount: 0 };
-    }
+    case 'beaufort':
+      return { value: getBeaufortForce(speedKmh), unit: 'Bft', decimalCount: 0 };
   }
 }
 
