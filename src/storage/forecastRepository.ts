@@ -10,8 +10,10 @@ const KEY_PREFIX = 'forecast/';
 /** The cache holds about 150,000 numbers, and `z.array` would allocate a result for each at start-up. */
 function isForecastColumn(column: unknown): boolean {
   if (!Array.isArray(column)) return false;
-  for (let hourIndex = 0; hourIndex < column.length; hourIndex++) {
-    if (typeof column[hourIndex] !== 'number' && column[hourIndex] !== null) return false;
+  const hourCount = column.length;
+  for (let hourIndex = 0; hourIndex < hourCount; hourIndex++) {
+    const value: unknown = column[hourIndex];
+    if (typeof value !== 'number' && value !== null) return false;
   }
   return true;
 }
