@@ -5,9 +5,11 @@ import type { ForecastScenario } from '../fakes/forecast/createFakeFetch';
 import { formatPosition, type PreviewQuery } from '../previewParameters';
 
 /** On a phone the time and permissions change while the app is away, and it reads them when it resumes. */
-function resumeApp({ lifecycle, location }: FakeServices): void {
+async function resumeApp({ lifecycle, location }: FakeServices): Promise<void> {
   if (lifecycle.isForeground()) {
     lifecycle.setForeground(false);
+    // Lets the app render the background state; React would otherwise batch the two changes into none.
+    await Promise.resolve();
     lifecycle.setForeground(true);
   }
   location.emitFix();
@@ -15,12 +17,12 @@ function resumeApp({ lifecycle, location }: FakeServices): void {
 
 export function setTime(fakes: FakeServices, timeMs: number): void {
   fakes.clock.setNowMs(timeMs);
-  resumeApp(fakes);
+  setTimeout(resumeApp, 0, fakes);
 }
 
 export function setLocationAccess(fakes: FakeServices, access: LocationAccess): void {
   fakes.location.access = access;
-  resumeApp(fakes);
+  setTimeout(resumeApp, 0, fakes);
 }
 
 export function setNotificationPermission({ notifier }: FakeServices, isPermitted: boolean): void {

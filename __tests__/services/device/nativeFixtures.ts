@@ -20,5 +20,5 @@ export function buildNativeLocation(
 }
 
 export function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
+  return jest.advanceTimersByTimeAsync(0);
 }
