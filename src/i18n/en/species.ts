@@ -1,1 +1,82 @@
-export const species = {};
+export const species = {
+  count: { one: '%{count} species', other: '%{count} species' },
+  matchCount: '%{matchCount} of %{totalCount} species',
+  searchPlaceholder: 'English, Greek or Latin name',
+  filters: { all: 'All', protected: 'Protected', invasive: 'Invasive', dangerous: 'Dangerous' },
+  noResults: {
+    title: 'No species found',
+    body: 'Try part of the name, such as “bream” or “rofos”. A fish that is not in this guide may still be protected or have a minimum size.',
+    filteredBody: 'The filter is hiding species with that name.',
+    clearFilter: 'Search all species',
+    clearQuery: 'Show all species',
+  },
+  badges: {
+    protected: 'Protected',
+    invasive: 'Invasive',
+    minimum: 'Min %{length}',
+    bagLimit: '%{count} a day',
+    closedNow: 'Closed now',
+    seasonal: 'Seasonal',
+  },
+  dangers: { poisonous: 'Never eat', venomous: 'Venomous', biting: 'Bites', electric: 'Electric' },
+  dangerTitles: {
+    poisonous: 'Never eat this fish',
+    venomous: 'Venomous sting',
+    biting: 'Serious bite',
+    electric: 'Electric shock',
+  },
+  firstAid: {
+    stings: 'First aid for stings',
+    pufferfish: 'If someone has eaten it',
+    emergency: 'Emergency help',
+  },
+  verdicts: {
+    protected: 'Protected – do not take',
+    closedSeason: 'Closed season – do not take',
+    spearingUnconfirmed: 'Do not spear',
+    poisonous: 'Deadly poison – never eat',
+    minimumSize: 'Minimum %{length}',
+    noMinimum: 'No minimum size listed',
+  },
+  plateLabel: 'Illustration: %{name}',
+  cypriotName: 'In Cyprus: %{name}',
+  idNotes: 'How to recognise it',
+  habitat: 'Where it lives',
+  maxDepth: 'Recorded down to %{depth}',
+  lookAlikes: 'Tell it from its look-alikes',
+  thisSpecies: 'This one',
+  logCatch: 'Log a catch',
+  rules: {
+    title: 'What the rules say',
+    protected: 'Leave it in the sea',
+    protectedBody: 'If you catch one by accident, release it at once.',
+    spearingUnconfirmed: 'Spearing it is not known to be legal',
+    spearingUnconfirmedBody: 'Ask the fisheries department before you take one.',
+    minimum: {
+      total: 'At least %{length} long',
+      carapace: 'Carapace at least %{length}',
+      mantle: 'Mantle at least %{length}',
+    },
+    measure: {
+      total: 'Lay it flat and measure from the tip of the snout to the end of the tail.',
+      carapace:
+        'Measure the head shell only, from the tip of the spike between the eyes to its rear edge. The tail does not count.',
+      mantle: 'Measure the body only, without the head and arms.',
+    },
+    minimumUnconfirmed:
+      'The licence terms are not known to name this species, so keep to this size as a precaution.',
+    noMinimum: 'Other rules still apply',
+    noMinimumBody:
+      'Having no listed minimum does not make a catch legal. Licence, hours, closed places and the daily limit all count.',
+    bagLimit: {
+      person: '%{count} per person a day',
+      boat: '%{count} per boat a day',
+      personOrBoat: '%{count} a day, per person or boat',
+    },
+    closedSeason: 'Closed season',
+    invasive: 'Invasive species',
+    invasiveBody: 'No exemption is known, so count it towards your daily limit.',
+    note: 'Good to know',
+    all: 'All spearfishing rules',
+  },
+};

@@ -51,3 +51,8 @@ export interface Species {
   /** A rule or legal caution that the other fields cannot express. */
   ruleNote: LocalizedText | null;
 }
+
+export interface SpeciesGroup {
+  title: LocalizedText;
+  members: readonly Species[];
+}
