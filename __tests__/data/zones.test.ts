@@ -1,5 +1,5 @@
 import { SPOTS } from '../../src/data/spots';
-import { findSpotZone, getZoneIndex } from '../../src/data/zones/zoneQueries';
+import { findSpotZone, getZoneIndex, hasZoneData } from '../../src/data/zones/zoneQueries';
 import { ZONES } from '../../src/data/zones/zones';
 import { findContainingZones, findZonesWithin } from '../../src/lib/zones/zoneIndex';
 import { POSITIONS } from '../support/positions';
@@ -27,6 +27,16 @@ describe('ZONES', () => {
   it('lists overlapping zones with the closed one first', () => {
     const zones = findContainingZones(getZoneIndex(), POSITIONS.zenobiaWreck);
     expect(zones.map(({ id }) => id)).toEqual(['zenobia', 'charted-larnaca-marina']);
+  });
+});
+
+describe('hasZoneData', () => {
+  it('covers the position of every bundled spot', () => {
+    expect(SPOTS.filter((spot) => !hasZoneData({ ...spot, isOwn: true }))).toEqual([]);
+  });
+
+  it('does not cover an own spot on the north coast', () => {
+    expect(hasZoneData({ ...POSITIONS.northCoast, isOwn: true })).toBe(false);
   });
 });
 

@@ -3,7 +3,7 @@ import { toCoastInterval } from '../../lib/coast/coastStretch';
 import type { Coordinates } from '../../lib/geo/coordinates';
 import { createSpatialIndex } from '../../lib/geo/spatialIndex';
 import type { Spot } from '../../lib/spots/spot';
-import type { GpsCheckData } from '../../lib/zones/evaluateGpsCheck';
+import { isCoastCovered, type GpsCheckData } from '../../lib/zones/evaluateGpsCheck';
 import { isZoneInForce, type Zone } from '../../lib/zones/zone';
 import { createZoneIndex, findContainingZones, type ZoneIndex } from '../../lib/zones/zoneIndex';
 import { COASTLINE } from '../coastline';
@@ -17,7 +17,7 @@ let coastIndex: CoastIndex | undefined;
 let zoneIndex: ZoneIndex | undefined;
 let gpsCheckData: GpsCheckData | undefined;
 
-type SpotPosition = Pick<Spot, 'lat' | 'lon' | 'isOwn'>;
+export type SpotPosition = Pick<Spot, 'lat' | 'lon' | 'isOwn'>;
 
 const containingZonesBySpot = new WeakMap<SpotPosition, Zone[]>();
 
@@ -51,12 +51,24 @@ export function getWaterPosition(spot: SpotPosition): Coordinates {
   return location ? snapToWater(spot, location, Infinity) : spot;
 }
 
-/** The zone in force at `spot`, closed before caution. The geometry is tested once for each spot object. */
-export function findSpotZone(spot: SpotPosition, timeMs: number): Zone | undefined {
+/** The zones that contain `spot` in any season, closed before caution. Computed once for each spot object. */
+export function listSpotZones(spot: SpotPosition): readonly Zone[] {
   let zones = containingZonesBySpot.get(spot);
   if (!zones) {
     zones = findContainingZones(getZoneIndex(), getWaterPosition(spot));
     containingZonesBySpot.set(spot, zones);
   }
-  return zones.find((zone) => isZoneInForce(zone, timeMs));
+  return zones;
+}
+
+/** The zone in force at `spot`, closed before caution. */
+export function findSpotZone(spot: SpotPosition, timeMs: number): Zone | undefined {
+  return listSpotZones(spot).find((zone) => isZoneInForce(zone, timeMs));
+}
+
+/** Every bundled spot lies on the covered coast, so only an own spot can lack zone data. */
+export function hasZoneData(spot: SpotPosition): boolean {
+  if (!spot.isOwn) return true;
+  const location = locateOnCoast(getCoastIndex(), spot);
+  return location !== null && isCoastCovered(getGpsCheckData(), location);
 }

@@ -1,1 +1,30 @@
-export const zones = {};
+export const zones = {
+  type: {
+    mpa: 'Marine protected area',
+    wreck_reserve: 'Wreck reserve',
+    closed_area: 'Closed area',
+    port: 'Port',
+    fish_farm: 'Fish farm',
+    firing_range: 'Firing range',
+  },
+  status: { closed: 'No spearfishing', caution: 'Check before you dive', out_of_season: 'Not closed today' },
+  cautionReason: { ban: 'A ban may apply', firing: 'Firing may be in progress' },
+  season: 'Season',
+  allYear: 'All year',
+  legalBasis: 'Legal basis',
+  decree: 'KDP %{number}/%{year}',
+  outline: 'Outline',
+  outlineQuality: {
+    firm: 'From published coordinates, good to about %{distance}',
+    approximate: 'Approximate: keep at least %{distance} clear',
+  },
+  source: 'Source',
+  nearby: {
+    title: 'Nearest zones',
+    inside: 'This spot is inside',
+    none: 'No zone within %{distance}',
+    closedInSeason: 'Closed %{season}',
+  },
+  spotInClosedZone: 'This spot is in a closed zone',
+  spotInSeasonalZone: 'This spot is closed %{season}',
+};

@@ -2,7 +2,6 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { locateOnCoast, snapToWater, type CoastIndex, type CoastLocation } from '../coast/coastIndex';
 import { isInCoastInterval, type CoastInterval } from '../coast/coastStretch';
-import { getCompassPoint } from '../geo/compass';
 import type { Coordinates } from '../geo/coordinates';
 import { getBearingDeg, getDistanceM } from '../geo/distance';
 import type { LocationAccess, LocationFix } from '../geo/locationFix';
@@ -11,7 +10,7 @@ import { computeLegalHours, isWithinLegalHours } from '../rules/legalHours';
 import type { RuleParams } from '../rules/ruleParams';
 import { getDayStartMs } from '../time/cyprusTime';
 import { isInSeason, type Season } from '../time/season';
-import type { GpsCheck, RelativePosition, UncertaintyCause } from './gpsCheck';
+import { toRelativePosition, type GpsCheck, type UncertaintyCause } from './gpsCheck';
 import { isZoneInForce } from './zone';
 import { findContainingZones, findZonesWithin, type ZoneIndex } from './zoneIndex';
 
@@ -22,7 +21,6 @@ const NEAR_BEACH_DISTANCE_M = 300;
 const INLAND_DISTANCE_M = 1000;
 /** A fix this far landward of the bundled coastline can be in the water: its 95th percentile error is 36 m. */
 const COASTLINE_ERROR_M = 50;
-const DISTANCE_STEP_M = 10;
 
 export interface GpsCheckInput {
   access: LocationAccess;
@@ -41,14 +39,8 @@ export interface GpsCheckData {
   rules: RuleParams;
 }
 
-function toRelativePosition(distanceM: number, bearingDeg: number): RelativePosition {
-  return {
-    distanceM: Math.max(1, Math.floor(distanceM / DISTANCE_STEP_M)) * DISTANCE_STEP_M,
-    direction: getCompassPoint(bearingDeg),
-  };
-}
-
-function findUncertaintyCause(
+/** Returns `null` for a fix that can be relied on. */
+export function findUncertaintyCause(
   access: LocationAccess,
   fix: LocationFix,
   nowMs: number,
@@ -59,6 +51,13 @@ function findUncertaintyCause(
   if (!isFresh) return 'stale_fix';
   const isAccurate = fix.accuracyM !== null && fix.accuracyM > 0 && fix.accuracyM <= MAX_ACCURACY_M;
   return isAccurate ? null : 'poor_accuracy';
+}
+
+export function isCoastCovered(
+  { coast, coveredIntervals }: GpsCheckData,
+  { offsetM }: CoastLocation,
+): boolean {
+  return coveredIntervals.some((interval) => isInCoastInterval(coast, interval, offsetM));
 }
 
 /** Returns `null` during legal hours. */
@@ -108,9 +107,7 @@ function evaluateReliableFix(
   );
   if (nearCaution) return { state: 'caution_zone', zone: nearCaution.zone };
 
-  if (!data.coveredIntervals.some((interval) => isInCoastInterval(data.coast, interval, location.offsetM))) {
-    return { state: 'no_zone_data' };
-  }
+  if (!isCoastCovered(data, location)) return { state: 'no_zone_data' };
 
   const beach = data.beaches.findWithin(fix, NEAR_BEACH_DISTANCE_M).at(0);
   if (beach && isInSeason(data.bathingSeason, nowMs)) {

@@ -1,5 +1,7 @@
-import type { CompassPoint } from '../geo/compass';
+import { getCompassPoint, type CompassPoint } from '../geo/compass';
 import type { Zone } from './zone';
+
+const DISTANCE_STEP_M = 10;
 
 /** Where something lies from the fix. */
 export interface RelativePosition {
@@ -42,3 +44,10 @@ export const GPS_CHECK_LEVELS: Readonly<Record<GpsCheck['state'], GpsCheckLevel>
   near_beach: 'amber',
   legal: 'green',
 };
+
+export function toRelativePosition(distanceM: number, bearingDeg: number): RelativePosition {
+  return {
+    distanceM: Math.max(1, Math.floor(distanceM / DISTANCE_STEP_M)) * DISTANCE_STEP_M,
+    direction: getCompassPoint(bearingDeg),
+  };
+}

@@ -17,6 +17,8 @@ export type ZoneType = (typeof ZONE_TYPES)[number];
 /** `caution`: a ban is possible or temporary, and the diver must check. */
 export type ZoneRestriction = 'closed' | 'caution';
 
+export type ZoneStatus = ZoneRestriction | 'out_of_season';
+
 /** `firm` follows published coordinates. `approximate` is an estimate, such as a radius around a harbour. */
 export type OutlineQuality = 'firm' | 'approximate';
 
@@ -52,4 +54,8 @@ export interface Zone extends ZoneAttributes {
 
 export function isZoneInForce({ season }: Zone, timeMs: number): boolean {
   return season === undefined || isInSeason(season, timeMs);
+}
+
+export function getZoneStatus(zone: Zone, timeMs: number): ZoneStatus {
+  return isZoneInForce(zone, timeMs) ? zone.restriction : 'out_of_season';
 }
