@@ -5,7 +5,7 @@ import type { Round } from './breathTable';
 import { buildPhases, getTimelineEndS } from './timeline';
 import type { TimerCue } from './timerCue';
 
-export const WARNING_LEAD_S = 10;
+const WARNING_LEAD_S = 10;
 
 /** iOS keeps 64 pending notifications. The other 4 are reserved for a trip. */
 const MAX_NOTIFICATION_COUNT = 60;

@@ -1,11 +1,30 @@
+import { createLocalizer } from '../../i18n/localizer';
+import type { Translate } from '../../i18n/translate';
+import type { TableConfig } from '../../lib/timer/breathTable';
 import type { Services } from '../../services/Services';
+import { TABLE_CONFIG_DOCUMENT } from '../../storage/timerDocuments';
 import type { CoreStores } from '../coreStores';
+import { createDocumentStore, type DocumentStore } from '../documentStore';
+import { createTimerStore, type TimerStore } from './timerStore';
 
-export type TimerStores = object;
+export interface TimerStores {
+  timer: TimerStore;
+  tableConfig: DocumentStore<TableConfig>;
+}
 
-export function createTimerStores(_dependencies: {
+export function createTimerStores({
+  services,
+  coreStores,
+}: {
   services: Services;
   coreStores: CoreStores;
 }): TimerStores {
-  return {};
+  function getTranslate(): Translate {
+    return createLocalizer(coreStores.settings.getState().value, services.appInfo.getDeviceLanguage()).t;
+  }
+
+  return {
+    timer: createTimerStore(services, getTranslate),
+    tableConfig: createDocumentStore(services.storage, TABLE_CONFIG_DOCUMENT),
+  };
 }

@@ -1,9 +1,9 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 
-import { getElapsedS } from '../lib/timer/activeSession';
-import { findDueCue } from '../lib/timer/cueSchedule';
-import type { Services } from '../services/Services';
-import type { Unsubscribe } from '../services/Unsubscribe';
+import { getElapsedS } from '../../lib/timer/activeSession';
+import { findDueCue } from '../../lib/timer/cueSchedule';
+import type { Services } from '../../services/Services';
+import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { TimerStore } from './timerStore';
 
 /**

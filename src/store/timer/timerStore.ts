@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Translate } from '../../i18n/translate';
 import {
   createActiveSession,
   getElapsedS,
@@ -8,22 +9,17 @@ import {
   toPausedSession,
   toResumedSession,
   type ActiveSession,
-} from '../lib/timer/activeSession';
-import { toBreathSession, type BreathSession } from '../lib/timer/breathSession';
-import { buildBreathTable, DEFAULT_TABLE_CONFIG, type TableConfig } from '../lib/timer/breathTable';
-import type { Services } from '../services/Services';
-import { createBreathSessionRepository, type BreathHistory } from '../storage/breathSessionRepository';
-import { createDocumentRepository } from '../storage/documentRepository';
-import {
-  TABLE_CONFIG_DOCUMENT,
-  TIMER_SNAPSHOT_DOCUMENT,
-  type TimerSnapshot,
-} from '../storage/timerDocuments';
-import { createCueScheduler, type DescribeCue } from './cueScheduler';
+} from '../../lib/timer/activeSession';
+import { toBreathSession, type BreathSession } from '../../lib/timer/breathSession';
+import { buildBreathTable, type TableConfig } from '../../lib/timer/breathTable';
+import type { Services } from '../../services/Services';
+import { createBreathSessionRepository, type BreathHistory } from '../../storage/breathSessionRepository';
+import { createDocumentRepository } from '../../storage/documentRepository';
+import { TIMER_SNAPSHOT_DOCUMENT, type TimerSnapshot } from '../../storage/timerDocuments';
+import { createCueScheduler } from './cueScheduler';
 
 export interface TimerState extends TimerSnapshot {
   isLoaded: boolean;
-  tableConfig: TableConfig;
   elapsedS: number;
   /** The session whose summary the user has not dismissed yet. */
   endedSession: BreathSession | null;
@@ -32,7 +28,6 @@ export interface TimerState extends TimerSnapshot {
   hasSchedulingFailed: boolean;
   /** Restores a session that was active when the app was killed, or ends it if its time has passed. */
   load(): Promise<void>;
-  saveTableConfig(tableConfig: TableConfig): Promise<void>;
   startSession(tableConfig: TableConfig): Promise<void>;
   pauseSession(): Promise<void>;
   resumeSession(): Promise<void>;
@@ -50,12 +45,11 @@ export interface TimerState extends TimerSnapshot {
 
 export type TimerStore = StoreApi<TimerState>;
 
-export function createTimerStore(services: Services, describeCue: DescribeCue): TimerStore {
+export function createTimerStore(services: Services, getTranslate: () => Translate): TimerStore {
   const { clock, notifier, storage } = services;
   const snapshotRepository = createDocumentRepository(storage, TIMER_SNAPSHOT_DOCUMENT);
-  const configRepository = createDocumentRepository(storage, TABLE_CONFIG_DOCUMENT);
   const historyRepository = createBreathSessionRepository(storage);
-  const cueScheduler = createCueScheduler(services, describeCue);
+  const cueScheduler = createCueScheduler(services, getTranslate);
   const saveMutex = new Mutex();
 
   return createStore<TimerState>((set, get) => {
@@ -92,7 +86,6 @@ export function createTimerStore(services: Services, describeCue: DescribeCue): 
     return {
       ...TIMER_SNAPSHOT_DOCUMENT.defaultValue,
       isLoaded: false,
-      tableConfig: DEFAULT_TABLE_CONFIG,
       elapsedS: 0,
       endedSession: null,
       hasSaveFailed: false,
@@ -100,16 +93,11 @@ export function createTimerStore(services: Services, describeCue: DescribeCue): 
       hasSchedulingFailed: false,
       async load() {
         if (get().isLoaded) return;
-        const [snapshot, config] = await Promise.all([snapshotRepository.load(), configRepository.load()]);
-        const { activeSession, unsavedSessions } = snapshot.value;
-        set({ activeSession, unsavedSessions, tableConfig: config.value, isLoaded: true });
+        const { activeSession, unsavedSessions } = (await snapshotRepository.load()).value;
+        set({ activeSession, unsavedSessions, isLoaded: true });
         if (activeSession && isSessionComplete(activeSession, clock.getNowMs())) await get().endSession();
         else if (activeSession || unsavedSessions.length > 0) await setActiveSession(activeSession);
         else await cueScheduler.replaceCues(null);
-      },
-      async saveTableConfig(tableConfig) {
-        set({ tableConfig });
-        await configRepository.update(() => tableConfig);
       },
       async startSession(tableConfig) {
         // The countdown starts after the answer, so the system prompt never covers the first hold.

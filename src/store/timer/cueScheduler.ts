@@ -1,12 +1,11 @@
 import { Mutex } from 'async-mutex';
 
-import type { ActiveSession } from '../lib/timer/activeSession';
-import type { Round } from '../lib/timer/breathTable';
-import { getCueTimeMs, listNotificationCues, type CueEvent } from '../lib/timer/cueSchedule';
-import { isTimerCue } from '../lib/timer/timerCue';
-import type { Services } from '../services/Services';
-
-export type DescribeCue = (event: CueEvent, rounds: readonly Round[]) => { title: string; body: string };
+import type { Translate } from '../../i18n/translate';
+import type { ActiveSession } from '../../lib/timer/activeSession';
+import { getCueTimeMs, listNotificationCues } from '../../lib/timer/cueSchedule';
+import { formatTimerDuration } from '../../lib/timer/duration';
+import { isTimerCue } from '../../lib/timer/timerCue';
+import type { Services } from '../../services/Services';
 
 export interface CueScheduler {
   /** Replaces the pending timer notifications with those of `session`. Resolves to false on any failure. */
@@ -18,7 +17,10 @@ async function areAllFulfilled(promises: readonly Promise<unknown>[]): Promise<b
 }
 
 /** Calls run in order and one at a time, so that a cancellation never misses a notification in flight. */
-export function createCueScheduler({ clock, notifier }: Services, describeCue: DescribeCue): CueScheduler {
+export function createCueScheduler(
+  { clock, notifier }: Services,
+  getTranslate: () => Translate,
+): CueScheduler {
   const mutex = new Mutex();
   let latestSession: ActiveSession | null = null;
 
@@ -28,10 +30,17 @@ export function createCueScheduler({ clock, notifier }: Services, describeCue: D
   }
 
   function scheduleCues(session: ActiveSession): Promise<boolean> {
+    const t = getTranslate();
+    const { rounds } = session.table;
     return areAllFulfilled(
       listNotificationCues(session, clock.getNowMs()).map((event) => {
-        const { title, body } = describeCue(event, session.table.rounds);
-        return notifier.schedule(getCueTimeMs(session, event), title, { channel: event.cue, body });
+        const { cue, roundIndex } = event;
+        const { holdS, recoveryS } = rounds[roundIndex];
+        const duration = formatTimerDuration(cue === 'hold' ? holdS : recoveryS);
+        return notifier.schedule(getCueTimeMs(session, event), t(`timer.cues.${cue}`, { duration }), {
+          channel: cue,
+          body: t('timer.roundOf', { round: roundIndex + 1, total: rounds.length }),
+        });
       }),
     );
   }

@@ -1,6 +1,7 @@
-import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices';
-import { createTimerStore, type TimerStore } from '../../src/store/timerStore';
-import { buildTableConfigFixture } from '../support/timerFixtures';
+import { createFakeServices, type FakeServices } from '../../../dev/fakes/createFakeServices';
+import { createTranslate } from '../../../src/i18n/translate';
+import { createTimerStore, type TimerStore } from '../../../src/store/timer/timerStore';
+import { buildTableConfigFixture } from '../../support/timerFixtures';
 
 const START_MS = Date.parse('2027-07-10T06:00:00Z');
 const CONFIG = buildTableConfigFixture();
@@ -9,7 +10,7 @@ let services: FakeServices;
 let store: TimerStore;
 
 async function launchStore() {
-  store = createTimerStore(services, ({ cue }) => ({ title: cue, body: '' }));
+  store = createTimerStore(services, () => createTranslate('en'));
   await store.getState().load();
 }
 
