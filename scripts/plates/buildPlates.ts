@@ -6,6 +6,7 @@ import { parseArgs } from 'node:util';
 import { encodePlate, type EncodedPlate } from './output/encodePlate';
 import { writeReviewSheet } from './output/writeReviewSheet';
 import type { Plate } from './plate';
+import { writeImageIndex } from './writeImageIndex';
 
 const DEFINITION_DIRECTORY = path.join(__dirname, 'species');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/species');
@@ -59,6 +60,7 @@ async function buildPlates(): Promise<void> {
     plates.push(await buildPlate(speciesId));
   }
   if (values.sheet) await writeReviewSheet(plates, values.sheet);
+  if (positionals.length === 0) await writeImageIndex();
   await checkTotalSize();
 }
 
