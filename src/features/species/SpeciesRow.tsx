@@ -2,12 +2,11 @@ import { memo, type ReactElement } from 'react';
 
 import { useI18n } from '../../i18n/I18nContext';
 import type { Species } from '../../lib/species/species';
-import { Badge } from '../../ui/Badge';
-import { BadgeRow } from '../../ui/BadgeRow';
 import { Touchable } from '../../ui/Touchable';
+import { SpeciesBadgeRow } from './SpeciesBadgeRow';
 import { listSpeciesBadges } from './speciesBadges';
 import { SpeciesRowLayout } from './SpeciesRowLayout';
-import { useTakeStatus } from './useTakeStatus';
+import { useProhibition } from './useProhibition';
 
 interface SpeciesRowProps {
   species: Species;
@@ -22,7 +21,7 @@ export const SpeciesRow = memo(function SpeciesRow({
   onPress,
 }: SpeciesRowProps): ReactElement {
   const i18n = useI18n();
-  const badges = listSpeciesBadges(species, useTakeStatus(species), i18n);
+  const badges = listSpeciesBadges(species, useProhibition(species), i18n);
   const { name, nameCypriot } = species;
   const otherNames = i18n.nameLanguage === 'en' ? [name.el, nameCypriot] : [nameCypriot, name.en];
   const title = name[i18n.nameLanguage];
@@ -34,13 +33,7 @@ export const SpeciesRow = memo(function SpeciesRow({
       onPress={() => onPress(species)}
     >
       <SpeciesRowLayout speciesId={species.id} title={title} subtitle={subtitleText}>
-        {badges.length > 0 && (
-          <BadgeRow>
-            {badges.map((badge) => (
-              <Badge key={badge.label} {...badge} />
-            ))}
-          </BadgeRow>
-        )}
+        <SpeciesBadgeRow badges={badges} />
       </SpeciesRowLayout>
     </Touchable>
   );

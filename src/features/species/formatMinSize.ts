@@ -1,6 +1,5 @@
 import type { Localizer } from '../../i18n/localizer';
-
-const MM_PER_CM = 10;
+import { MM_PER_CM } from '../../lib/catches/measures';
 
 export function formatMinSize(minSizeCm: number, { formatMinimumLength }: Localizer): string {
   return formatMinimumLength(minSizeCm * MM_PER_CM);

@@ -1,30 +1,15 @@
 import type { ComponentProps } from 'react';
 
 import type { Localizer } from '../../i18n/localizer';
+import type { Prohibition } from '../../lib/species/prohibition';
 import type { Species } from '../../lib/species/species';
-import type { TakeStatus } from '../../lib/species/takeStatus';
 import type { Badge } from '../../ui/Badge';
-import { DANGER_APPEARANCE } from './dangerAppearance';
 import { formatMinSize } from './formatMinSize';
+import { DANGER_APPEARANCE, PROHIBITION_APPEARANCE } from './speciesAppearance';
 
-type BadgeProps = ComponentProps<typeof Badge>;
+export type BadgeProps = ComponentProps<typeof Badge>;
 
-function getStatusBadge({ minSizeCm }: Species, status: TakeStatus, i18n: Localizer): BadgeProps | null {
-  const { t } = i18n;
-  switch (status) {
-    case 'protected':
-      return { label: t('species.badges.protected'), tone: 'poor', icon: 'shield-alert' };
-    case 'closedSeason':
-      return { label: t('species.badges.closedNow'), tone: 'poor', icon: 'calendar-remove' };
-    case 'spearingUnconfirmed':
-      return { label: t('species.verdicts.spearingUnconfirmed'), tone: 'fair', icon: 'cancel' };
-    default:
-      if (minSizeCm === null) return null;
-      return { label: t('species.badges.minimum', { length: formatMinSize(minSizeCm, i18n) }) };
-  }
-}
-
-/** The badges that hold at any time of year. */
+/** Every badge except the prohibition and the minimum size, which Species Detail shows on the plate. */
 export function listTraitBadges(species: Species, { t }: Localizer): BadgeProps[] {
   const badges: BadgeProps[] = [];
   if (species.dailyBagLimit) {
@@ -38,8 +23,19 @@ export function listTraitBadges(species: Species, { t }: Localizer): BadgeProps[
   return badges;
 }
 
-export function listSpeciesBadges(species: Species, status: TakeStatus, i18n: Localizer): BadgeProps[] {
-  return [getStatusBadge(species, status, i18n), ...listTraitBadges(species, i18n)].filter(
-    (badge) => badge !== null,
-  );
+export function listSpeciesBadges(
+  species: Species,
+  prohibition: Prohibition | null,
+  i18n: Localizer,
+): BadgeProps[] {
+  const { t } = i18n;
+  const badges = listTraitBadges(species, i18n);
+  if (prohibition) {
+    badges.unshift({ label: t(`species.badges.${prohibition}`), ...PROHIBITION_APPEARANCE[prohibition] });
+  } else if (species.minSizeCm !== null) {
+    badges.unshift({
+      label: t('species.badges.minimum', { length: formatMinSize(species.minSizeCm, i18n) }),
+    });
+  }
+  return badges;
 }

@@ -15,7 +15,8 @@ export const species = {
     invasive: 'Ξενικό',
     minimum: 'Ελάχ. %{length}',
     bagLimit: '%{count} την ημέρα',
-    closedNow: 'Απαγορεύεται τώρα',
+    closedSeason: 'Απαγορεύεται τώρα',
+    spearingUnconfirmed: 'Μην το καμακώνετε',
     seasonal: 'Εποχικό',
   },
   dangers: {
@@ -74,10 +75,10 @@ export const species = {
       boat: '%{count} ανά σκάφος την ημέρα',
       personOrBoat: '%{count} την ημέρα, ανά άτομο ή σκάφος',
     },
-    closedSeason: 'Κλειστή περίοδος',
+    closedSeason: 'Απαγορεύεται %{dates}',
     invasive: 'Εισβλητικό ξενικό είδος',
     invasiveBody: 'Δεν είναι γνωστή κάποια εξαίρεση, γι’ αυτό μετράτε το στο ημερήσιο όριο.',
-    note: 'Καλό να ξέρετε',
+    note: 'Προσοχή',
     all: 'Όλοι οι κανονισμοί',
   },
 };
