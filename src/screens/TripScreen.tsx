@@ -1,12 +1,38 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
+import { RunningTrip } from '../features/trip/RunningTrip';
+import { TripPlanner } from '../features/trip/TripPlanner';
+import { useSpots } from '../hooks/useSpots';
+import { useStores } from '../hooks/useStores';
+import { useI18n } from '../i18n/I18nContext';
+import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
+import type { ScreenProps } from './ScreenProps';
 
-export function TripScreen(): ReactElement {
+function TripContent({ spotId }: { spotId: string }): ReactElement {
+  const { t } = useI18n();
+  const trip = useStore(useStores().trip, (state) => state.trip);
+  const spot = useSpots().find(({ id }) => id === spotId);
+
+  if (trip) return <RunningTrip trip={trip} isForOtherSpot={trip.spotId !== spotId} />;
+  if (spot) return <TripPlanner spot={spot} />;
+  return (
+    <EmptyState
+      icon="map-marker-off-outline"
+      title={t('trip.missingSpot.title')}
+      body={t('trip.missingSpot.body')}
+    />
+  );
+}
+
+export function TripScreen({ route }: ScreenProps<'Trip'>): ReactElement {
+  const { t } = useI18n();
   return (
     <Screen>
-      <StackHeader title="Trip" />
+      <StackHeader title={t('trip.title')} />
+      <TripContent spotId={route.params.spotId} />
     </Screen>
   );
 }

@@ -6,10 +6,12 @@ import { OWN_SPOTS_DOCUMENT } from '../../storage/ownSpotsDocument';
 import type { CoreStores } from '../coreStores';
 import { createDocumentStore, type DocumentStore } from '../documentStore';
 import { createGpsCheckStore, type GpsCheckState } from './gpsCheckStore';
+import { createTripStore, type TripState } from './tripStore';
 
 export interface ZoneStores {
   gpsCheck: StoreApi<GpsCheckState>;
   ownSpots: DocumentStore<OwnSpot[]>;
+  trip: StoreApi<TripState>;
 }
 
 export function createZoneStores({
@@ -22,5 +24,6 @@ export function createZoneStores({
   return {
     gpsCheck: createGpsCheckStore(services, coreStores),
     ownSpots: createDocumentStore(services.storage, OWN_SPOTS_DOCUMENT),
+    trip: createTripStore(services, coreStores),
   };
 }

@@ -1,0 +1,49 @@
+import { getGpsCheckData } from '../../data/zones/zoneQueries';
+import { describeGpsCheck } from '../../i18n/describeGpsCheck';
+import type { Localizer } from '../../i18n/localizer';
+import type { LocationFix } from '../../lib/geo/locationFix';
+import type { Trip } from '../../lib/trip/trip';
+import { evaluateGpsCheck } from '../../lib/zones/evaluateGpsCheck';
+import { getNextAlertKey } from '../../lib/zones/gpsAlert';
+import type { Services } from '../../services/Services';
+
+export interface BackgroundGpsCheck {
+  /** Requires the foreground and precise location access. */
+  start(trip: Trip): Promise<void>;
+  stop(): Promise<void>;
+  /** Notifies on entering a red state. Never rejects. */
+  checkFix(fix: LocationFix): Promise<void>;
+}
+
+export function createBackgroundGpsCheck(
+  { backgroundLocation, clock, notifier }: Pick<Services, 'backgroundLocation' | 'clock' | 'notifier'>,
+  getLocalizer: () => Localizer,
+): BackgroundGpsCheck {
+  let alertKey: string | null = null;
+
+  return {
+    start({ spotName }) {
+      const { t, nameLanguage } = getLocalizer();
+      alertKey = null;
+      return backgroundLocation.start({
+        title: t('trip.notifications.serviceTitle', { spot: spotName[nameLanguage] }),
+        body: t('trip.notifications.serviceBody'),
+      });
+    },
+    stop: () => backgroundLocation.stop(),
+    async checkFix(fix) {
+      const check = evaluateGpsCheck(getGpsCheckData(), { access: 'precise', fix, nowMs: clock.getNowMs() });
+      const previousAlertKey = alertKey;
+      alertKey = getNextAlertKey(previousAlertKey, check);
+      if (alertKey === null || alertKey === previousAlertKey) return;
+
+      const { headline, detail } = describeGpsCheck(check, getLocalizer());
+      try {
+        await notifier.present(headline, { channel: 'zone', body: detail });
+      } catch {
+        // The next fix raises the alert again.
+        alertKey = null;
+      }
+    },
+  };
+}
