@@ -30,6 +30,12 @@ export interface Palette extends Record<Tone, ToneColors> {
   /** Light in every theme, so that black markings stay visible. */
   plateGradient: readonly [string, string];
   onPlate: string;
+  /** Colours of drawings. */
+  sea: string;
+  land: string;
+  sun: string;
+  moonLight: string;
+  moonShadow: string;
 }
 
 const LIGHT: Palette = {
@@ -48,6 +54,11 @@ const LIGHT: Palette = {
   onHeroMuted: '#d6eefb',
   plateGradient: ['#eef6fc', '#d6e9f4'],
   onPlate: '#102a43',
+  sea: '#b5daee',
+  land: '#ece3cd',
+  sun: '#f5a623',
+  moonLight: '#f6f1df',
+  moonShadow: '#2b4159',
   neutral: { solid: '#56708a', onSolid: '#ffffff', soft: '#e8eef5', text: '#243b53' },
   accent: { solid: '#0073ad', onSolid: '#ffffff', soft: '#e1f0f9', text: '#00699e' },
   good: { solid: '#0d7a4a', onSolid: '#ffffff', soft: '#d9f0e3', text: '#0a6b40' },
@@ -69,6 +80,8 @@ const DARK: Palette = {
   onInverse: '#0b1622',
   backdrop: '#000000b3',
   plateGradient: ['#c9dce9', '#a5c1d5'],
+  sea: '#1c537c',
+  land: '#4a473d',
   neutral: { solid: '#9fb3c8', onSolid: '#0b1622', soft: '#24384d', text: '#d9e2ec' },
   accent: { solid: '#4dabf7', onSolid: '#0b1622', soft: '#153a58', text: '#74c0fc' },
   good: { solid: '#44c585', onSolid: '#0b1622', soft: '#143d30', text: '#72dfa8' },

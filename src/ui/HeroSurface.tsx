@@ -6,15 +6,25 @@ import Svg, { Path } from 'react-native-svg';
 import { usePalette } from '../theme/ThemeContext';
 import { RADIUS } from '../theme/tokens';
 
+interface HeroSurfaceProps extends ViewProps {
+  /** Continues a header of the gradient's first colour without a seam. */
+  isBelowHeader?: boolean;
+}
+
 /** The sea-blue panel that carries a screen's main answer. Its text uses `onHero` and `onHeroMuted`. */
-export function HeroSurface({ style, children, ...viewProps }: ViewProps): ReactElement {
+export function HeroSurface({
+  isBelowHeader,
+  style,
+  children,
+  ...viewProps
+}: HeroSurfaceProps): ReactElement {
   const palette = usePalette();
   return (
     <LinearGradient
       colors={palette.heroGradient}
       start={{ x: 0.2, y: 0 }}
-      end={{ x: 0.7, y: 1 }}
-      style={[styles.surface, style]}
+      end={{ x: isBelowHeader ? 0.2 : 0.7, y: 1 }}
+      style={[styles.surface, isBelowHeader && styles.belowHeader, style]}
       {...viewProps}
     >
       <View aria-hidden style={styles.waves}>
@@ -30,5 +40,6 @@ export function HeroSurface({ style, children, ...viewProps }: ViewProps): React
 
 const styles = StyleSheet.create({
   surface: { overflow: 'hidden', borderRadius: RADIUS.card },
+  belowHeader: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   waves: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 64, pointerEvents: 'none' },
 });

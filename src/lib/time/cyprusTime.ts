@@ -75,3 +75,8 @@ export function toCalendarDate(timeMs: number): Date {
   const { year, month, day } = toWallClock(timeMs);
   return new Date(year, month - 1, day, 12);
 }
+
+/** `HH:MM–HH:MM` in Cyprus time. An end at midnight is `24:00`. */
+export function formatClockRange(startMs: number, endMs: number): string {
+  return `${formatClockTime(startMs)}–${formatClockTime(endMs).replace('00:00', '24:00')}`;
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+
+import { useNowMs } from '../../hooks/useNowMs';
+import { useI18n } from '../../i18n/I18nContext';
+import type { DayOutlook } from '../../lib/conditions/dayOutlook';
+import { findDiveWindow } from '../../lib/conditions/diveWindow';
+import { findHazardPeriods } from '../../lib/conditions/hazardPeriods';
+import { findUncheckedHazards } from '../../lib/conditions/hazards';
+import { formatClockRange, getHourStartMs } from '../../lib/time/cyprusTime';
+import { ListCard } from '../../ui/ListCard';
+import { ListRow } from '../../ui/ListRow';
+
+interface DayPlanCardProps {
+  outlook: DayOutlook;
+  /** False in a closed zone. */
+  canRecommend: boolean;
+}
+
+/** The best window and the hazards of the hours that are left in the day. */
+export function DayPlanCard({ outlook, canRecommend }: DayPlanCardProps): ReactElement {
+  const { t } = useI18n();
+  const nowMs = useNowMs();
+  const diveWindow = canRecommend ? findDiveWindow(outlook, nowMs) : null;
+  const remainingHours = outlook.hours.filter((hour) => hour.timeMs >= getHourStartMs(nowMs));
+  const hazardPeriods = findHazardPeriods(remainingHours);
+  const uncheckedHazards = [...new Set(remainingHours.flatMap(findUncheckedHazards))];
+
+  return (
+    <ListCard>
+      {diveWindow && (
+        <ListRow
+          icon="clock-check-outline"
+          title={t('spot.bestWindow', { hours: formatClockRange(diveWindow.startMs, diveWindow.endMs) })}
+        />
+      )}
+      {canRecommend && !diveWindow && (
+        <ListRow
+          icon="clock-remove-outline"
+          tone="neutral"
+          title={t(outlook.dayStartMs <= nowMs ? 'spot.noWindowLeft' : 'today.window.noneTitle')}
+        />
+      )}
+      {hazardPeriods.map(({ hazard, periods }) => (
+        <ListRow
+          key={hazard}
+          icon={hazard === 'uv' ? 'white-balance-sunny' : 'alert'}
+          tone={hazard === 'uv' ? 'fair' : 'poor'}
+          title={`${t(`conditions.hazard.${hazard}`)} ${periods.map(({ startMs, endMs }) => formatClockRange(startMs, endMs)).join(', ')}`}
+          subtitle={t(`spot.hazardAdvice.${hazard}`)}
+        />
+      ))}
+      {uncheckedHazards.length > 0 && (
+        <ListRow
+          icon="help"
+          tone="neutral"
+          title={t('spot.uncheckedHazards')}
+          subtitle={uncheckedHazards.map((hazard) => t(`conditions.hazard.${hazard}`)).join(' · ')}
+        />
+      )}
+      {hazardPeriods.length === 0 && uncheckedHazards.length === 0 && (
+        <ListRow icon="check" tone="good" title={t('spot.noHazards')} />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,28 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { scaleLinear } from 'd3-scale';
+
+import type { DayOutlook } from '../../../lib/conditions/dayOutlook';
+
+/** Room for the value labels on the left of every chart. */
+export const VALUE_AXIS_WIDTH = 24;
+
+/** The horizontal geometry that the stacked charts share. Each hour has a column. */
+export interface HourAxis {
+  width: number;
+  columnWidth: number;
+  getTimeX(timeMs: number): number;
+  getColumnCenterX(hourIndex: number): number;
+  findHourIndex(x: number): number;
+}
+
+export function createHourAxis({ dayStartMs, hours }: DayOutlook, width: number): HourAxis {
+  const columnWidth = Math.max(0, width - VALUE_AXIS_WIDTH) / hours.length;
+  const toX = scaleLinear([0, 1], [VALUE_AXIS_WIDTH, VALUE_AXIS_WIDTH + columnWidth]);
+  return {
+    width,
+    columnWidth,
+    getTimeX: (timeMs) => toX((timeMs - dayStartMs) / millisecondsInHour),
+    getColumnCenterX: (hourIndex) => toX(hourIndex + 0.5),
+    findHourIndex: (x) => Math.floor(toX.invert(x)),
+  };
+}

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { findSpotZone } from '../../data/zones/zoneQueries';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useI18n } from '../../i18n/I18nContext';
+import type { DiveWindow } from '../../lib/conditions/diveWindow';
+import { formatClockRange } from '../../lib/time/cyprusTime';
+import { usePalette } from '../../theme/ThemeContext';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../../ui/AppText';
+import { HeroSurface } from '../../ui/HeroSurface';
+import { IconText } from '../../ui/IconText';
+import { Touchable } from '../../ui/Touchable';
+import { describeConditions } from '../conditions/describeConditions';
+import { MurkyNote } from '../conditions/MurkyNote';
+import { ZoneBadge } from '../conditions/ZoneBadge';
+import { WindowHeading } from './WindowHeading';
+
+interface BestWindowCardProps {
+  diveWindow: DiveWindow;
+  dayOffset: number;
+}
+
+export function BestWindowCard({ diveWindow, dayOffset }: BestWindowCardProps): ReactElement {
+  const localizer = useI18n();
+  const { nameLanguage, formatWaveHeight, formatDepth, formatTemperature } = localizer;
+  const navigation = useAppNavigation();
+  const { onHero, onHeroMuted } = usePalette();
+  const { hour, startMs, endMs } = diveWindow;
+  const { spot, forecast, dayStartMs } = diveWindow.outlook;
+  const zone = findSpotZone(spot, dayStartMs);
+
+  return (
+    <Touchable onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id, dayStartMs })}>
+      <HeroSurface style={styles.card}>
+        <View style={styles.headline}>
+          <View style={styles.text}>
+            <WindowHeading dayOffset={dayOffset} />
+            <AppText variant="heading" color={onHero}>
+              {spot.name[nameLanguage]}
+            </AppText>
+            <AppText variant="label" color={onHero}>
+              {formatClockRange(startMs, endMs)}
+            </AppText>
+            <AppText variant="caption" color={onHeroMuted}>
+              {describeConditions(localizer, hour)}
+            </AppText>
+          </View>
+          <AppText variant="figure" color={onHero}>
+            {hour.score}
+          </AppText>
+        </View>
+        <View style={styles.facts}>
+          <IconText icon="waves" face="semibold" color={onHero} text={formatWaveHeight(hour.waveHeightM)} />
+          <IconText
+            icon="eye-outline"
+            face="semibold"
+            color={onHero}
+            text={`~${formatDepth(hour.visibilityEstM)}`}
+          />
+          {hour.seaTempC !== null && (
+            <IconText
+              icon="thermometer"
+              face="semibold"
+              color={onHero}
+              text={formatTemperature(hour.seaTempC)}
+            />
+          )}
+          {zone && <ZoneBadge zone={zone} />}
+        </View>
+        <MurkyNote forecast={forecast} timeMs={hour.timeMs} color={onHero} />
+      </HeroSurface>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, padding: SPACING.lg },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1, gap: 2 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.lg,
+    rowGap: SPACING.sm,
+  },
+});

@@ -1,0 +1,71 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useStores } from '../../hooks/useStores';
+import { rankByBestHour, rankByCurrentHour } from '../../lib/conditions/ranking';
+import type { Spot } from '../../lib/spots/spot';
+import { getDayOutlook } from '../../store/conditions/getDayOutlook';
+import { SPACING } from '../../theme/tokens';
+import { ListCardSegment } from '../../ui/ListCardSegment';
+import { SkeletonList } from '../../ui/SkeletonList';
+import { ForecastAttribution } from '../conditions/ForecastAttribution';
+import { ForecastRefreshControl } from './ForecastRefreshControl';
+import { SpotRow } from './SpotRow';
+import { useRankingOptions } from './useRankingOptions';
+import { useSettledForecasts } from './useSettledForecasts';
+
+interface RankedSpotListProps {
+  spots: readonly Spot[];
+  dayOffset: number;
+  header: ReactElement;
+  emptyState: ReactElement;
+}
+
+export function RankedSpotList({ spots, dayOffset, header, emptyState }: RankedSpotListProps): ReactElement {
+  const isLoaded = useStore(useStores().forecast, (state) => state.isLoaded);
+  const { forecasts, touchHandlers } = useSettledForecasts();
+  const rankingOptions = useRankingOptions();
+  const listRef = useRef<FlashListRef<Spot>>(null);
+  useScrollToTop(listRef);
+
+  const rankedSpots = useMemo(() => {
+    if (!isLoaded) return [];
+    const outlooks = spots.map((spot) =>
+      getDayOutlook(spot, forecasts[spot.id], rankingOptions.nowMs, dayOffset),
+    );
+    const rankSpots = dayOffset === 0 ? rankByCurrentHour : rankByBestHour;
+    return rankSpots(outlooks, rankingOptions).map(({ outlook }) => outlook.spot);
+  }, [isLoaded, spots, forecasts, rankingOptions, dayOffset]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rankedSpots}
+      keyExtractor={(spot) => spot.id}
+      renderItem={({ item, index }) => (
+        <ListCardSegment isFirst={index === 0} isLast={index === rankedSpots.length - 1}>
+          <SpotRow spot={item} dayOffset={dayOffset} />
+        </ListCardSegment>
+      )}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={isLoaded ? emptyState : <SkeletonList rowCount={5} />}
+      ListFooterComponent={<ForecastAttribution />}
+      refreshControl={<ForecastRefreshControl />}
+      // After a new ranking the list must stay where it is, not follow the row that was on top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      {...touchHandlers}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  header: { gap: SPACING.md },
+});

@@ -1,0 +1,109 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { findSpotZone } from '../../data/zones/zoneQueries';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNowMs } from '../../hooks/useNowMs';
+import { useI18n } from '../../i18n/I18nContext';
+import { findHeadlineHour } from '../../lib/conditions/headlineHour';
+import { isWithinLegalHours } from '../../lib/rules/legalHours';
+import type { Spot } from '../../lib/spots/spot';
+import { formatClockTime } from '../../lib/time/cyprusTime';
+import { getDayOutlook } from '../../store/conditions/getDayOutlook';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../../ui/AppText';
+import { Badge } from '../../ui/Badge';
+import { BadgeRow } from '../../ui/BadgeRow';
+import { Touchable } from '../../ui/Touchable';
+import { describeLegalHours } from '../conditions/describeLegalHours';
+import { HazardBadges } from '../conditions/HazardBadges';
+import { ScoreBadge } from '../conditions/ScoreBadge';
+import { SpotName } from '../conditions/SpotName';
+import { StaleBadge } from '../conditions/StaleBadge';
+import { useSpotForecast } from '../conditions/useSpotForecast';
+import { WindTag } from '../conditions/WindTag';
+import { ZoneBadge } from '../conditions/ZoneBadge';
+import { DayScoreBars } from './DayScoreBars';
+import { SpotDistance } from './SpotDistance';
+
+interface SpotRowProps {
+  spot: Spot;
+  dayOffset: number;
+}
+
+export const SpotRow = memo(function SpotRow({ spot, dayOffset }: SpotRowProps): ReactElement {
+  const localizer = useI18n();
+  const { t, formatWaveHeight } = localizer;
+  const navigation = useAppNavigation();
+  const nowMs = useNowMs();
+  const outlook = getDayOutlook(spot, useSpotForecast(spot.id), nowMs, dayOffset);
+  const { dayStartMs, legalHours } = outlook;
+  const hour = findHeadlineHour(outlook, nowMs);
+  const zone = findSpotZone(spot, dayStartMs);
+  const isClosedZone = zone?.restriction === 'closed';
+  const isClosedHour = dayOffset === 0 && !isWithinLegalHours(legalHours, nowMs);
+
+  return (
+    <Touchable
+      testID="spot-row"
+      onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id, dayStartMs })}
+      style={styles.row}
+    >
+      <ScoreBadge hour={hour} isSoft={isClosedZone || isClosedHour} />
+      <View style={styles.details}>
+        <View style={styles.titleLine}>
+          <SpotName spot={spot} />
+          <DayScoreBars outlook={outlook} />
+        </View>
+        <BadgeRow>
+          {hour ? (
+            <>
+              <HazardBadges hour={hour} />
+              <WindTag hour={hour} />
+              <Badge icon="waves" label={formatWaveHeight(hour.waveHeightM)} />
+            </>
+          ) : (
+            <Badge label={t('conditions.verdict.no_data')} />
+          )}
+          {zone && <ZoneBadge zone={zone} />}
+          <StaleBadge forecast={outlook.forecast} />
+        </BadgeRow>
+        <View style={styles.captionLine}>
+          <AppText variant="caption" isMuted>
+            {describeLegalHours(localizer, legalHours, zone)}
+          </AppText>
+          {dayOffset > 0 && hour && !isClosedZone && (
+            <AppText variant="caption" isMuted>
+              {t('today.bestAt', { time: formatClockTime(hour.timeMs) })}
+            </AppText>
+          )}
+          <SpotDistance spot={spot} />
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+  details: { flex: 1, gap: SPACING.xs },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  captionLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

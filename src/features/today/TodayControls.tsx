@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useNowMs } from '../../hooks/useNowMs';
+import { useI18n } from '../../i18n/I18nContext';
+import { getDayStartMs } from '../../lib/time/cyprusTime';
+import { RADIUS } from '../../theme/tokens';
+import { Chip } from '../../ui/Chip';
+import { ChipRow } from '../../ui/ChipRow';
+import { IconButton } from '../../ui/IconButton';
+import { SearchField } from '../../ui/SearchField';
+import { DAY_OFFSETS } from '../conditions/forecastDays';
+import { SpotFilterChips } from '../conditions/SpotFilterChips';
+import { EMPTY_SEARCH, type SpotSearch } from './useMatchingSpots';
+
+interface TodayControlsProps {
+  dayOffset: number;
+  onSelectDay: (dayOffset: number) => void;
+  /** Null while the search field and the filters are closed. */
+  search: SpotSearch | null;
+  onChangeSearch: (search: SpotSearch | null) => void;
+}
+
+export function TodayControls({
+  dayOffset,
+  onSelectDay,
+  search,
+  onChangeSearch,
+}: TodayControlsProps): ReactElement {
+  const { t, formatDate } = useI18n();
+  const nowMs = useNowMs();
+  return (
+    <>
+      <ChipRow>
+        <IconButton
+          icon={search ? 'close' : 'magnify'}
+          label={t(search ? 'today.closeSearch' : 'today.openSearch')}
+          onPress={() => onChangeSearch(search ? null : EMPTY_SEARCH)}
+          style={styles.searchButton}
+        />
+        {DAY_OFFSETS.map((offset) => (
+          <Chip
+            key={offset}
+            label={offset === 0 ? t('today.now') : formatDate(getDayStartMs(nowMs, offset), 'EEE d')}
+            isSelected={offset === dayOffset}
+            onPress={() => onSelectDay(offset)}
+          />
+        ))}
+      </ChipRow>
+      {search && (
+        <>
+          <SearchField
+            placeholder={t('today.searchPlaceholder')}
+            value={search.query}
+            onChangeText={(query) => onChangeSearch({ ...search, query })}
+          />
+          <SpotFilterChips
+            value={search.filter}
+            onChange={(filter) => onChangeSearch({ ...search, filter })}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ searchButton: { borderRadius: RADIUS.pill } });

@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+
+import { useSpots } from '../../hooks/useSpots';
+import type { Spot } from '../../lib/spots/spot';
+import { filterSpots, type SpotFilter } from '../../lib/spots/spotFilter';
+import { createSearchIndex, searchItems } from '../../lib/text/searchText';
+import { useFavouriteIds } from '../conditions/useFavourites';
+
+export interface SpotSearch {
+  query: string;
+  filter: SpotFilter;
+}
+
+export const EMPTY_SEARCH: SpotSearch = { query: '', filter: 'all' };
+
+/** Every spot while `search` is null. */
+export function useMatchingSpots(search: SpotSearch | null): readonly Spot[] {
+  const spots = useSpots();
+  const favouriteIds = useFavouriteIds();
+  const searchIndex = useMemo(() => createSearchIndex(spots, ({ name }) => [name.en, name.el]), [spots]);
+  return useMemo(
+    () => (search ? filterSpots(searchItems(searchIndex, search.query), search.filter, favouriteIds) : spots),
+    [spots, searchIndex, search, favouriteIds],
+  );
+}
