@@ -51,7 +51,7 @@ export const emergency = {
     barotrauma: 'Βαρότραυμα',
     stings: 'Τσιμπήματα',
     hypothermia: 'Υποθερμία',
-    pufferfish: 'Δηλητηρίαση από λαγοκέφαλο',
+    pufferfish: 'Λαγοκέφαλος',
   },
   firstAidCaveat: 'Δεν έχει ελεγχθεί από γιατρό. Προηγούνται οι οδηγίες του 112.',
   chamber: 'Υπερβαρικός θάλαμος',

@@ -48,7 +48,7 @@ export const emergency = {
     barotrauma: 'Barotrauma',
     stings: 'Stings',
     hypothermia: 'Hypothermia',
-    pufferfish: 'Pufferfish poisoning',
+    pufferfish: 'Pufferfish',
   },
   firstAidCaveat: 'Not reviewed by a doctor. What the 112 operator tells you comes first.',
   chamber: 'Hyperbaric chamber',

@@ -1,6 +1,6 @@
 import type { BreathSession } from './breathSession';
 
-const CHART_SESSION_COUNT = 12;
+const CHART_SESSION_COUNT = 8;
 
 export interface TrainingProgress {
   doneCount: number;
