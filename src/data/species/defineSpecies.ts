@@ -12,6 +12,7 @@ const SPECIES_DEFAULTS = {
   dangers: [],
   dailyBagLimit: null,
   closedSeasons: [],
+  hasRestrictedDays: false,
   lengthWeight: null,
   maxDepthM: null,
   lookAlikeIds: [],

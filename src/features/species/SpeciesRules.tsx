@@ -6,6 +6,7 @@ import type { Species } from '../../lib/species/species';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
+import { formatBagLimit, formatClosedSeasons } from './formatLimits';
 import { formatMinSize } from './formatMinSize';
 import { PROHIBITION_APPEARANCE } from './speciesAppearance';
 
@@ -37,7 +38,8 @@ function SizeRuleRow({ species }: { species: Species }): ReactElement {
 }
 
 export function SpeciesRules({ species }: { species: Species }): ReactElement {
-  const { t, language, formatSeason } = useI18n();
+  const i18n = useI18n();
+  const { t, language } = i18n;
   const navigation = useAppNavigation();
   const { dailyBagLimit, closedSeasons, ruleNote } = species;
 
@@ -62,16 +64,10 @@ export function SpeciesRules({ species }: { species: Species }): ReactElement {
         {closedSeasons.length > 0 && (
           <ListRow
             {...PROHIBITION_APPEARANCE.closedSeason}
-            title={t('species.rules.closedSeason', { dates: closedSeasons.map(formatSeason).join(', ') })}
+            title={formatClosedSeasons(closedSeasons, i18n)}
           />
         )}
-        {dailyBagLimit && (
-          <ListRow
-            icon="fish"
-            tone="fair"
-            title={t(`species.rules.bagLimit.${dailyBagLimit.scope}`, { count: dailyBagLimit.count })}
-          />
-        )}
+        {dailyBagLimit && <ListRow icon="fish" tone="fair" title={formatBagLimit(dailyBagLimit, i18n)} />}
         {!species.isProtected && <SizeRuleRow species={species} />}
         {ruleNote && (
           <ListRow

@@ -16,6 +16,7 @@ export function listTraitBadges(species: Species, { t }: Localizer): BadgeProps[
     badges.push({ label: t('species.badges.bagLimit', { count: species.dailyBagLimit.count }) });
   }
   if (species.closedSeasons.length > 0) badges.push({ label: t('species.badges.seasonal') });
+  if (species.hasRestrictedDays) badges.push({ label: t('species.badges.restrictedDays') });
   for (const danger of species.dangers) {
     badges.push({ label: t(`species.dangers.${danger}`), ...DANGER_APPEARANCE[danger] });
   }

@@ -17,6 +17,7 @@ export const species = {
     bagLimit: '%{count} την ημέρα',
     closedSeason: 'Απαγορεύεται τώρα',
     spearingUnconfirmed: 'Μην το καμακώνετε',
+    restrictedDays: 'Περιορισμός ημερών',
     seasonal: 'Εποχικό',
   },
   dangers: {
@@ -49,7 +50,7 @@ export const species = {
   thisSpecies: 'Αυτό το είδος',
   logCatch: 'Καταγραφή ψαριάς',
   rules: {
-    title: 'Τι λένε οι κανονισμοί',
+    title: 'Τι λένε οι κανόνες',
     protected: 'Αφήστε το στη θάλασσα',
     protectedBody: 'Αν το πιάσετε κατά λάθος, ελευθερώστε το αμέσως.',
     spearingUnconfirmed: 'Δεν είναι γνωστό αν επιτρέπεται με ψαροντούφεκο',
@@ -79,6 +80,6 @@ export const species = {
     invasive: 'Εισβλητικό ξενικό είδος',
     invasiveBody: 'Δεν είναι γνωστή κάποια εξαίρεση, γι’ αυτό μετράτε το στο ημερήσιο όριο.',
     note: 'Προσοχή',
-    all: 'Όλοι οι κανονισμοί',
+    all: 'Όλοι οι κανόνες',
   },
 };

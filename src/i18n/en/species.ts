@@ -17,6 +17,7 @@ export const species = {
     bagLimit: '%{count} a day',
     closedSeason: 'Closed now',
     spearingUnconfirmed: 'Do not spear',
+    restrictedDays: 'Restricted days',
     seasonal: 'Seasonal',
   },
   dangers: { poisonous: 'Never eat', venomous: 'Venomous', biting: 'Bites', electric: 'Electric' },

@@ -39,6 +39,8 @@ export interface Species {
   dangers: readonly DangerKind[];
   dailyBagLimit: BagLimit | null;
   closedSeasons: readonly Season[];
+  /** Some methods are allowed only on the weekdays that `ruleNote` lists. */
+  hasRestrictedDays: boolean;
   lengthWeight: LengthWeightCoefficients | null;
   /** The greatest depth recorded worldwide. */
   maxDepthM: number | null;

@@ -7,6 +7,7 @@ export const CEPHALOPODS: readonly Species[] = [
     name: { en: 'Common octopus', el: 'Χταπόδι' },
     nameCypriot: 'Οκταπόδι',
     nameLatin: 'Octopus vulgaris',
+    hasRestrictedDays: true,
     maxDepthM: 347,
     idNotes: {
       en: 'Eight thick arms, each with two rows of suckers, and a bag-shaped body without fins. The warty skin changes in an instant from grey to mottled red-brown.',
