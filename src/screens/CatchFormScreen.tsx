@@ -1,12 +1,73 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
+import { CatchLogLoader } from '../features/catches/CatchLogLoader';
+import { useDeleteCatch } from '../features/catches/useDeleteCatch';
+import { CatchEditor } from '../features/catchForm/CatchEditor';
+import { toCatchFormValues } from '../features/catchForm/catchFormValues';
+import { SavedCatch } from '../features/catchForm/SavedCatch';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useStores } from '../hooks/useStores';
+import { useI18n } from '../i18n/I18nContext';
+import type { Catch } from '../lib/catches/catch';
+import { EMPTY_CATCH_FORM, type CatchFormValues } from '../lib/catches/catchForm';
+import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
+import type { ScreenProps } from './ScreenProps';
 
-export function CatchFormScreen(): ReactElement {
+export function CatchFormScreen({ route }: ScreenProps<'CatchForm'>): ReactElement {
+  const { catchId, speciesId = '' } = route.params ?? {};
+  const i18n = useI18n();
+  const { t } = i18n;
+  const navigation = useAppNavigation();
+  const deleteCatch = useDeleteCatch();
+  const { status, catches } = useStore(useStores().catchLog);
+  const [newCatchValues, setNewCatchValues] = useState({ ...EMPTY_CATCH_FORM, speciesId });
+  const [savedCatch, setSavedCatch] = useState<Catch | null>(null);
+
+  const isEditing = catchId !== undefined;
+  const original = isEditing ? catches.find(({ id }) => id === catchId) : undefined;
+  const isDeleted = isEditing && status === 'ready' && !original;
+  const formTitle = t(isEditing ? 'catchForm.editTitle' : 'catchForm.newTitle');
+
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
+
+  function showSavedCatch(record: Catch, { spotId, caughtAtMs }: CatchFormValues): void {
+    setSavedCatch(record);
+    // The next fish is usually from the same dive.
+    setNewCatchValues({ ...EMPTY_CATCH_FORM, spotId, caughtAtMs });
+  }
+
   return (
     <Screen>
-      <StackHeader title="CatchForm" />
+      <StackHeader
+        title={savedCatch ? t('catchForm.savedTitle') : formTitle}
+        actions={
+          original &&
+          !savedCatch && (
+            <IconButton
+              icon="trash-can-outline"
+              label={t('catchForm.delete')}
+              onPress={() => deleteCatch(original)}
+            />
+          )
+        }
+      />
+      <CatchLogLoader>
+        {savedCatch && (
+          <SavedCatch record={savedCatch} onAddAnother={isEditing ? undefined : () => setSavedCatch(null)} />
+        )}
+        {!savedCatch && !isDeleted && (
+          <CatchEditor
+            defaultValues={original ? toCatchFormValues(original, i18n) : newCatchValues}
+            original={original}
+            onSaved={showSavedCatch}
+          />
+        )}
+      </CatchLogLoader>
     </Screen>
   );
 }

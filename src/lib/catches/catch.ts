@@ -3,6 +3,8 @@ import { z } from 'zod';
 export const LENGTH_RANGE_MM = { min: 10, max: 3000 } as const;
 export const WEIGHT_RANGE_GRAMS = { min: 10, max: 100_000 } as const;
 export const MAX_NOTE_LENGTH = 1000;
+/** For a species that the guide does not list. It still counts towards the daily limit. */
+export const OTHER_SPECIES_ID = 'other';
 
 const MAX_ID_LENGTH = 100;
 const MAX_SPOT_NAME_LENGTH = 200;
@@ -39,6 +41,10 @@ export type SizeVerdict = Catch['sizeVerdict'];
 
 /** A catch before the repository assigns its timestamps. */
 export type CatchInput = Omit<Catch, 'createdAtMs' | 'updatedAtMs'>;
+
+export function isProhibited({ sizeVerdict }: Catch): boolean {
+  return sizeVerdict === 'protected' || sizeVerdict === 'undersize';
+}
 
 /** `updatedAtMs` increases on every edit, even after the phone's clock was set back, because merges compare it. */
 export function stampCatch(input: CatchInput, previous: Catch | undefined, nowMs: number): Catch {

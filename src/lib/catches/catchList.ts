@@ -4,11 +4,6 @@ import type { Catch } from './catch';
 /** Catches in `compareCatches` order, newest first. The order makes range queries a binary search. */
 export type CatchList = readonly Catch[];
 
-export interface CatchDay {
-  dayStartMs: number;
-  catches: Catch[];
-}
-
 export function compareCatches(first: Catch, second: Catch): number {
   return (
     second.caughtAtMs - first.caughtAtMs ||
@@ -53,17 +48,16 @@ export function selectDayCatches(catches: CatchList, timeMs: number): CatchList 
   return selectCatchesBetween(catches, getDayStartMs(timeMs), getDayStartMs(timeMs, 1));
 }
 
-export function groupCatchesByDay(catches: CatchList): CatchDay[] {
-  const days: CatchDay[] = [];
-  let day: CatchDay | undefined;
-  for (const record of catches) {
-    if (!day || record.caughtAtMs < day.dayStartMs) {
-      day = { dayStartMs: getDayStartMs(record.caughtAtMs), catches: [] };
-      days.push(day);
+export function countCatchDays(catches: CatchList): number {
+  let dayCount = 0;
+  let dayStartMs = Infinity;
+  for (const { caughtAtMs } of catches) {
+    if (caughtAtMs < dayStartMs) {
+      dayStartMs = getDayStartMs(caughtAtMs);
+      dayCount += 1;
     }
-    day.catches.push(record);
   }
-  return days;
+  return dayCount;
 }
 
 export function listRecentSpeciesIds(catches: CatchList, maxCount: number): string[] {

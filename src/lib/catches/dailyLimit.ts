@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import type { RuleParams } from '../rules/ruleParams';
 import { getDayStartMs } from '../time/cyprusTime';
@@ -56,7 +56,7 @@ export function computeLimitUsage(catches: CatchList, rules: RuleParams): LimitU
   };
 }
 
-/** The limit on the Cyprus day of `timeMs`, and in the 24 hours up to `timeMs`. */
+/** The limit on the Cyprus day of `timeMs`, and in the 24 hours that end with the minute of `timeMs`. */
 export function computeDailyLimit(
   catches: CatchList,
   unreadablePages: readonly { monthKey: string }[],
@@ -71,7 +71,7 @@ export function computeDailyLimit(
     return isIncomplete && usage.status !== 'exceeded' ? { ...usage, status: 'unknown' } : usage;
   }
 
-  const windowEndMs = timeMs + 1;
+  const windowEndMs = (Math.floor(timeMs / millisecondsInMinute) + 1) * millisecondsInMinute;
   const windowStartMs = windowEndMs - millisecondsInDay;
   return {
     day: computeUsageSince(getDayStartMs(timeMs), selectDayCatches(catches, timeMs)),

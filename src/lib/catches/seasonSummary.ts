@@ -1,6 +1,6 @@
 import { fromWallClock, toWallClock } from '../time/cyprusTime';
-import type { Catch } from './catch';
-import { groupCatchesByDay, selectCatchesBetween, sumWeightGrams, type CatchList } from './catchList';
+import { isProhibited, type Catch } from './catch';
+import { countCatchDays, selectCatchesBetween, sumWeightGrams, type CatchList } from './catchList';
 
 const MONTHS_PER_YEAR = 12;
 
@@ -48,7 +48,7 @@ export function summarizeSeason(catches: CatchList, year: number): SeasonSummary
   return {
     catchCount: seasonCatches.length,
     totalGrams: sumWeightGrams(seasonCatches),
-    dayCount: groupCatchesByDay(seasonCatches).length,
+    dayCount: countCatchDays(seasonCatches),
     speciesCount: new Set(seasonCatches.map((record) => record.speciesId)).size,
     months: Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) => {
       const monthStartMs = getFirstDayMs(year, monthIndex + 1);
@@ -65,7 +65,7 @@ export function summarizeSeason(catches: CatchList, year: number): SeasonSummary
 export function listPersonalBests(catches: CatchList): PersonalBest[] {
   const bestsBySpeciesId = new Map<string, PersonalBest>();
   for (const record of catches) {
-    if (record.sizeVerdict === 'protected' || record.sizeVerdict === 'undersize') continue;
+    if (isProhibited(record)) continue;
     const best = bestsBySpeciesId.get(record.speciesId) ?? { heaviest: record, catchCount: 0 };
     best.catchCount += 1;
     if (record.weightGrams >= best.heaviest.weightGrams) best.heaviest = record;

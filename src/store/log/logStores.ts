@@ -1,8 +1,19 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Licence } from '../../lib/catches/licence';
 import type { Services } from '../../services/Services';
-import type { CoreStores } from '../coreStores';
+import { LICENCE_DOCUMENT } from '../../storage/licenceDocument';
+import { createDocumentStore, type DocumentStore } from '../documentStore';
+import { createCatchStore, type CatchState } from './catchStore';
 
-export type LogStores = object;
+export interface LogStores {
+  catchLog: StoreApi<CatchState>;
+  licence: DocumentStore<Licence>;
+}
 
-export function createLogStores(_dependencies: { services: Services; coreStores: CoreStores }): LogStores {
-  return {};
+export function createLogStores({ services }: { services: Services }): LogStores {
+  return {
+    catchLog: createCatchStore(services),
+    licence: createDocumentStore(services.storage, LICENCE_DOCUMENT),
+  };
 }

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Catch, CatchInput } from '../lib/catches/catch';
-import type { Services } from '../services/Services';
-import { createCatchRepository, type CatchLog } from '../storage/catchRepository';
+import type { Catch, CatchInput } from '../../lib/catches/catch';
+import type { Services } from '../../services/Services';
+import { createCatchRepository, type CatchLog } from '../../storage/catchRepository';
 
 export interface CatchState extends CatchLog {
   status: 'loading' | 'ready' | 'failed';

@@ -1,6 +1,6 @@
-import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { createCatchStore } from '../../src/store/catchStore';
-import { buildCatchFixture } from '../support/buildCatchFixture';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { createCatchStore } from '../../../src/store/log/catchStore';
+import { buildCatchFixture } from '../../support/buildCatchFixture';
 
 describe('catch store', () => {
   it('reads nothing until the log is requested', () => {

@@ -3,10 +3,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { randomLcg } from 'd3-random';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import { createFakeStorage } from '../../dev/fakes/createFakeStorage';
-import type { Catch } from '../../src/lib/catches/catch';
-import { createCatchStore } from '../../src/store/catchStore';
-import { buildCatchFixture, FIXTURE_TIME_MS } from '../support/buildCatchFixture';
+import { createFakeStorage } from '../../../dev/fakes/createFakeStorage';
+import type { Catch } from '../../../src/lib/catches/catch';
+import { createCatchStore } from '../../../src/store/log/catchStore';
+import { buildCatchFixture, FIXTURE_TIME_MS } from '../../support/buildCatchFixture';
 
 const OPERATION_COUNT = Number(process.env.MODEL_OPERATION_COUNT ?? 500);
 const WRITE_FAILURE_RATE = 0.2;

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { findSpecies } from '../../data/species/speciesCatalog';
+import { useI18n } from '../../i18n/I18nContext';
+import type { CatchInput } from '../../lib/catches/catch';
+import type { CatchWarning } from '../../lib/catches/catchWarnings';
+import { Notice } from '../../ui/Notice';
+import { getVerdictAppearance, WARNING_APPEARANCES } from '../catches/catchAppearance';
+
+interface CatchFindingsProps {
+  record: CatchInput;
+  warnings: readonly CatchWarning[];
+}
+
+/** Warnings and protection show once there is a species, and the size verdict once there is a length. */
+export function CatchFindings({ record, warnings }: CatchFindingsProps): ReactElement {
+  const { t, formatMinimumLength } = useI18n();
+  const { speciesId, sizeVerdict, minSizeMm, lengthMm } = record;
+  const species = findSpecies(speciesId);
+  const verdictAppearance =
+    (lengthMm > 0 || sizeVerdict === 'protected') && getVerdictAppearance(sizeVerdict, warnings);
+
+  return (
+    <>
+      {species?.dangers.includes('poisonous') && (
+        <Notice
+          tone="poor"
+          icon="skull-crossbones"
+          title={t('species.dangerTitles.poisonous')}
+          body={t('catchForm.findings.poisonous')}
+        />
+      )}
+      {warnings.map((warning) => (
+        <Notice
+          key={warning}
+          {...WARNING_APPEARANCES[warning]}
+          title={t(`log.warning.${warning}`)}
+          body={t(`catchForm.findings.${warning}`, { count: species?.dailyBagLimit?.count ?? 0 })}
+        />
+      ))}
+      {verdictAppearance && (
+        <Notice
+          {...verdictAppearance}
+          title={t(`log.verdict.${sizeVerdict}`)}
+          body={t(`catchForm.findings.${sizeVerdict}`, { minimum: formatMinimumLength(minSizeMm ?? 0) })}
+        />
+      )}
+    </>
+  );
+}
