@@ -1,1 +1,51 @@
-export const backup = {};
+export const backup = {
+  title: 'Backup and restore',
+  headline: 'Your data lives only on this phone',
+  intro: 'Keep a backup file somewhere else, and a lost or drowned phone costs you nothing.',
+  contents: 'In your backup',
+  items: {
+    catches: 'Catches',
+    newCatches: 'Catches to add',
+    updatedCatches: 'Catches with newer edits',
+    ownSpots: 'Your own spots',
+    favourites: 'Favourite spots',
+    breathSessions: 'Breath-hold sessions',
+    licence: 'Licence details',
+    settings: 'Settings and best hold',
+  },
+  included: 'Included',
+  privacy: 'The file holds the exact positions of your spots and catches. Share it only with yourself.',
+  create: 'Save a backup',
+  restore: 'Restore from a file',
+  incomplete: {
+    title: "Some saved data can't be read",
+    body: 'A new backup will be missing it, so keep your older backups too.',
+  },
+  split: { title: 'This backup is %{count} files', body: 'Keep them all, and restore each one.' },
+  preview: {
+    title: 'Restore this backup?',
+    source: 'Made on %{date} at %{time}.',
+    body: 'Nothing on this phone is deleted. Where both have the same catch, the newer edit stays.',
+    confirm: 'Restore',
+  },
+  spotOverflow: {
+    one: "%{count} spot doesn't fit: you can keep %{max} of your own.",
+    other: "%{count} spots don't fit: you can keep %{max} of your own.",
+  },
+  upToDate: { title: 'Nothing to restore', body: 'This phone already has everything in that backup.' },
+  restored: 'Backup restored',
+  restoreFailed: {
+    title: "The restore didn't finish",
+    body: "Nothing was lost. Check your phone's free space, then restore the same file again.",
+  },
+  rejected: "Can't restore that file. Nothing was changed.",
+  errors: {
+    too_large: 'It is larger than %{maxMegabytes} MB, which no Bounatsa backup is.',
+    unreadable: "The phone couldn't open it. If it is in cloud storage, download it first.",
+    empty: 'It is empty. If it is in cloud storage, download it first.',
+    not_a_backup: 'It is not a Bounatsa backup. Choose a .json file named bounatsa-backup, not a CSV export.',
+    invalid_json: 'The backup is damaged or cut short. Try another copy of it.',
+    invalid_value: 'The backup is damaged: %{path} is missing or invalid. Try another copy of it.',
+    newer_version: 'A newer version of Bounatsa made it. Update the app, then try again.',
+  },
+};
