@@ -15,7 +15,7 @@ export const CONTACTS: Readonly<Record<ContactRole, readonly Contact[]>> = {
       id: 'emergency-199',
       label: { en: 'National emergency number', el: 'Εθνικός αριθμός έκτακτης ανάγκης' },
       phone: '199',
-      region: { en: 'In the north, call 112', el: 'Στον βορρά καλέστε 112' },
+      region: { en: 'Not in the north', el: 'Όχι στον βορρά' },
     },
   ],
   rescue: [

@@ -42,8 +42,8 @@ const BLACKOUT: readonly FirstAidProcedure[] = [
       {
         action: { en: 'Give 5 rescue breaths', el: 'Δώστε 5 εμφυσήσεις' },
         detail: {
-          en: 'Have someone call 112. If you are alone, call after the breaths.',
-          el: 'Βάλτε κάποιον να καλέσει το 112. Αν είστε μόνοι, καλέστε μετά τις εμφυσήσεις.',
+          en: 'Call 112, or have someone else call.',
+          el: 'Καλέστε το 112 ή βάλτε κάποιον να καλέσει.',
         },
       },
       { action: { en: 'Lay them on a firm surface', el: 'Ξαπλώστε τον σε σκληρή επιφάνεια' } },
@@ -171,8 +171,8 @@ const STINGS: readonly FirstAidProcedure[] = [
       { action: CALL_112 },
       {
         action: {
-          en: 'Severe allergy (anaphylaxis)? Use an adrenaline injector',
-          el: 'Σοβαρή αλλεργία (αναφυλαξία); Κάντε αυτοένεση αδρεναλίνης',
+          en: 'Severe allergy (anaphylaxis)? Use an adrenaline injector at once',
+          el: 'Σοβαρή αλλεργία (αναφυλαξία); Κάντε αμέσως αυτοένεση αδρεναλίνης',
         },
       },
     ],

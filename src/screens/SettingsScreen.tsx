@@ -17,17 +17,15 @@ import { StackHeader } from '../ui/StackHeader';
 
 /** Not translated, so that a user can find their language from the other one. */
 const LANGUAGE_ENDONYMS: LocalizedText = { en: 'English', el: 'Ελληνικά' };
-const EXAMPLE = { weightGrams: 2500, lengthMm: 450, depthM: 18, temperatureC: 24, windSpeedKmh: 20 };
+const EXAMPLE = { weightGrams: 2500, lengthMm: 450, temperatureC: 24, windSpeedKmh: 20 };
 const [EXAMPLE_PLACE] = PLACES;
 
 export function SettingsScreen(): ReactElement {
-  const { t, nameLanguage, formatWeight, formatFishLength, formatDepth, formatTemperature, formatWindSpeed } =
-    useI18n();
+  const { t, nameLanguage, formatWeight, formatFishLength, formatTemperature, formatWindSpeed } = useI18n();
   const openSystemSettings = useOpenSystemSettings();
   const unitExamples = [
     formatWeight(EXAMPLE.weightGrams),
     formatFishLength(EXAMPLE.lengthMm),
-    formatDepth(EXAMPLE.depthM),
     formatTemperature(EXAMPLE.temperatureC),
   ];
 

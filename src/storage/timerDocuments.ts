@@ -9,6 +9,8 @@ const timerSnapshotSchema = z.object({
   activeSession: activeSessionSchema.nullable(),
   /** Ended sessions whose write to the history has not succeeded yet. */
   unsavedSessions: z.array(breathSessionSchema),
+  /** The answer at the last start. It is stored because asking again can show the system prompt. */
+  isNotificationDenied: z.boolean(),
 });
 
 export type TimerSnapshot = z.infer<typeof timerSnapshotSchema>;
@@ -17,7 +19,7 @@ export const TIMER_SNAPSHOT_DOCUMENT: DocumentDefinition<TimerSnapshot> = {
   key: 'timer/snapshot',
   version: 1,
   schema: timerSnapshotSchema,
-  defaultValue: { activeSession: null, unsavedSessions: [] },
+  defaultValue: { activeSession: null, unsavedSessions: [], isNotificationDenied: false },
 };
 
 export const TABLE_CONFIG_DOCUMENT: DocumentDefinition<TableConfig> = {

@@ -9,7 +9,11 @@ describe('formatPhoneNumber', () => {
     expect(formatPhoneNumber('+19196849111')).toBe('+1\u00a0919\u00a0684\u00a09111');
   });
 
-  it.each(['112', '1441', '+390642115685'])('returns %s unchanged', (phone) => {
+  it('groups a Rome number', () => {
+    expect(formatPhoneNumber('+390642115685')).toBe('+39\u00a006\u00a04211\u00a05685');
+  });
+
+  it.each(['112', '1441', '199'])('returns %s unchanged', (phone) => {
     expect(formatPhoneNumber(phone)).toBe(phone);
   });
 });

@@ -21,8 +21,11 @@ export function formatLandmark(
   });
 }
 
-export function formatAccuracy({ t, formatDistance }: Localizer, { accuracyM }: LocationFix): string {
-  return accuracyM === null ? t('emergency.position.unknownAccuracy') : `±${formatDistance(accuracyM)}`;
+export function formatAccuracy({ t, formatDepth }: Localizer, { accuracyM }: LocationFix): string {
+  // `formatDepth` keeps whole metres or feet, where `formatDistance` would round to tens.
+  return accuracyM === null
+    ? t('emergency.position.unknownAccuracy')
+    : `±${formatDepth(Math.ceil(accuracyM))}`;
 }
 
 export function formatFixAge({ language }: Localizer, fix: LocationFix, nowMs: number): string {

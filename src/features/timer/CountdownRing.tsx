@@ -9,10 +9,11 @@ import { usePalette } from '../../theme/ThemeContext';
 const VIEW_BOX_SIZE = 300;
 const CENTER = VIEW_BOX_SIZE / 2;
 const STROKE_WIDTH = 16;
+const ANTIALIASING_MARGIN = 1;
 const RING = {
   cx: CENTER,
   cy: CENTER,
-  r: CENTER - STROKE_WIDTH / 2,
+  r: CENTER - STROKE_WIDTH / 2 - ANTIALIASING_MARGIN,
   strokeWidth: STROKE_WIDTH,
   fill: 'none',
 };

@@ -15,7 +15,7 @@ export function LockedScreenNotice(): ReactElement {
   const openSettings = useOpenSystemSettings();
   const isDenied = useStore(useStores().timer, (state) => state.isNotificationDenied);
   const sentences = [
-    t(isDenied ? 'timer.notificationsDenied' : 'timer.lockedScreen.body'),
+    t(isDenied ? 'timer.lockedScreen.denied' : 'timer.lockedScreen.body'),
     ...(links.hasExactAlarmSetting ? [t('timer.lockedScreen.exactAlarmsHint')] : []),
   ];
 

@@ -13,7 +13,7 @@ import { CountdownRing } from './CountdownRing';
 
 const PHASE_TONES: Record<PhaseKind, Tone> = { ready: 'neutral', hold: 'accent', recovery: 'good' };
 const MAX_RING_SIZE = 300;
-const MIN_RING_SIZE = 240;
+const MIN_RING_SIZE = 264;
 /** Larger text would overlap the ring. */
 const MAX_TEXT_SCALE = 1.2;
 

@@ -3,7 +3,7 @@ export const settings = {
   summary: 'Μονάδες, γλώσσα, θέμα, ειδοποιήσεις',
   sections: { units: 'Μετρήσεις', language: 'Γλώσσα', appearance: 'Εμφάνιση' },
   example: 'Παράδειγμα: %{example}',
-  system: 'Αυτόματα',
+  system: 'Auto',
   units: { label: 'Μονάδες', metric: 'Μετρικές', imperial: 'Αγγλικές' },
   windUnit: { label: 'Ταχύτητα ανέμου', kmh: 'km/h', knots: 'Κόμβοι', beaufort: 'Μποφόρ' },
   language: 'Γλώσσα εφαρμογής',
@@ -13,7 +13,7 @@ export const settings = {
     light: 'Φωτεινό',
     dark: 'Σκούρο',
     sunlight: 'Ήλιος',
-    hint: 'Το «Αυτόματα» ακολουθεί το τηλέφωνο. Ο «Ήλιος» έχει τη μεγαλύτερη αντίθεση, για τα βράχια το μεσημέρι.',
+    hint: 'Το «Auto» ακολουθεί το τηλέφωνο. Ο «Ήλιος» έχει τη μεγαλύτερη αντίθεση, για τα βράχια το μεσημέρι.',
   },
   alerts: {
     label: 'Ειδοποιήσεις GPS',

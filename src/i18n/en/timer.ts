@@ -4,10 +4,10 @@ export const timer = {
   kinds: { custom: 'Custom', co2: 'CO₂ table', o2: 'O₂ table' },
   kindDescriptions: {
     custom: 'The same hold and recovery in every round.',
-    co2: 'Holds at half your best, with shorter and shorter recoveries.',
-    o2: 'Holds that grow to 80% of your best, with the same recovery.',
+    co2: 'Half your best hold, with shrinking recoveries.',
+    o2: 'Holds that grow to 80% of your best.',
   },
-  parameters: { roundCount: 'Rounds', holdS: 'Hold', recoveryS: 'Recovery', bestHoldS: 'Your best hold' },
+  parameters: { roundCount: 'Rounds', holdS: 'Hold', recoveryS: 'Recovery', bestHoldS: 'Best hold' },
   secondsUnit: 's',
   inSeconds: '%{name} in seconds',
   minutes: '%{duration} min',
@@ -31,13 +31,14 @@ export const timer = {
   lockedScreen: {
     title: 'If you lock the screen',
     body: 'Cues arrive as notifications, which can be late or muted. The screen stays on unless you lock it.',
+    denied: 'Notifications were off in your last session. Without them a locked phone gives no cues.',
     exactAlarms: 'Allow exact alarms',
     exactAlarmsHint: 'Android delays them unless you allow exact alarms.',
   },
   start: 'Start',
   notice: {
     title: 'Dry training only',
-    dry: { title: 'Train dry, lying down', body: 'Never alone in water, in a bath or while driving.' },
+    dry: { title: 'Train dry, lying down', body: 'Never in a bath or while driving. Never alone in water.' },
     breathing: { title: 'Never hyperventilate', body: 'Breathe calmly, and do one table a day at most.' },
     health: {
       title: 'In doubt? Ask a doctor',

@@ -5,7 +5,7 @@ export const FIRST_AID_TOPICS = ['blackout', 'barotrauma', 'stings', 'hypothermi
 
 export type FirstAidTopic = (typeof FIRST_AID_TOPICS)[number];
 
-export interface FirstAidStep {
+interface FirstAidStep {
   action: LocalizedText;
   detail?: LocalizedText;
 }

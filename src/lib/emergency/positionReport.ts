@@ -8,7 +8,7 @@ import type { UncertaintyCause } from '../zones/gpsCheck';
 /** Every point of the island and its territorial waters is closer than this to a town or a cape. */
 const MAX_LANDMARK_DISTANCE_M = 50_000;
 
-export type PositionCaveat = UncertaintyCause | 'outside_cyprus';
+type PositionCaveat = UncertaintyCause | 'outside_cyprus';
 
 export interface PositionReport {
   fix: LocationFix;

@@ -24,7 +24,6 @@ export interface TimerState extends TimerSnapshot {
   /** The session whose summary the user has not dismissed yet. */
   endedSession: BreathSession | null;
   hasSaveFailed: boolean;
-  isNotificationDenied: boolean;
   hasSchedulingFailed: boolean;
   /** Restores a session that was active when the app was killed, or ends it if its time has passed. */
   load(): Promise<void>;
@@ -78,9 +77,11 @@ export function createTimerStore(services: Services, getTranslate: () => Transla
     }
 
     async function writeSnapshot(): Promise<void> {
-      const { activeSession, unsavedSessions } = get();
+      const { activeSession, unsavedSessions, isNotificationDenied } = get();
       // Without a snapshot the timer still runs; it only cannot be restored after a kill.
-      await snapshotRepository.update(() => ({ activeSession, unsavedSessions })).catch(() => undefined);
+      await snapshotRepository
+        .update(() => ({ activeSession, unsavedSessions, isNotificationDenied }))
+        .catch(() => undefined);
     }
 
     return {
@@ -89,12 +90,12 @@ export function createTimerStore(services: Services, getTranslate: () => Transla
       elapsedS: 0,
       endedSession: null,
       hasSaveFailed: false,
-      isNotificationDenied: false,
       hasSchedulingFailed: false,
       async load() {
         if (get().isLoaded) return;
-        const { activeSession, unsavedSessions } = (await snapshotRepository.load()).value;
-        set({ activeSession, unsavedSessions, isLoaded: true });
+        const { value: snapshot } = await snapshotRepository.load();
+        const { activeSession, unsavedSessions } = snapshot;
+        set({ ...snapshot, isLoaded: true });
         if (activeSession && isSessionComplete(activeSession, clock.getNowMs())) await get().endSession();
         else if (activeSession || unsavedSessions.length > 0) await setActiveSession(activeSession);
         else await cueScheduler.replaceCues(null);
