@@ -27,7 +27,7 @@ test.describe('in a phone-sized window', () => {
 
   test('simulated insets move the header below the status area', async ({ page }) => {
     await openApp(page, { insets: 'on' });
-    const sosBox = await page.getByRole('button', { name: 'SOS' }).boundingBox();
+    const sosBox = await page.getByRole('button', { name: 'SOS', exact: true }).boundingBox();
     expect(sosBox?.y).toBeGreaterThanOrEqual(47);
   });
 
