@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useOpenRestoredSession } from '../features/timer/useOpenRestoredSession';
 import { FishScreen } from '../screens/FishScreen';
 import { LogScreen } from '../screens/LogScreen';
 import { MapScreen } from '../screens/MapScreen';
@@ -12,6 +13,7 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs(): ReactElement {
+  useOpenRestoredSession();
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Today" component={TodayScreen} />

@@ -1,5 +1,7 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import type { Route } from '@react-navigation/native';
 
 type Routes = ReactNavigation.RootParamList & ReactNavigation.TabParamList;
 
-export type ScreenProps<Name extends keyof Routes> = StaticScreenProps<Routes[Name]>;
+export interface ScreenProps<Name extends keyof Routes> {
+  route: Route<Name, Routes[Name]>;
+}

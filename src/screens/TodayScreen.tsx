@@ -30,7 +30,7 @@ export function TodayScreen(): ReactElement {
         subtitle={<ForecastStatusText />}
         actions={
           <IconButton
-            icon="calendar-week"
+            icon="calendar-month-outline"
             label={t('week.title')}
             onPress={() => navigation.navigate('Week')}
           />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { createStylesHook } from '../theme/createStylesHook';
 import { usePalette } from '../theme/ThemeContext';
@@ -11,9 +12,18 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
   isSelected: boolean;
   icon?: IconName;
+  /** Shows `icon` alone. Screen readers still read `label`. */
+  isLabelHidden?: boolean;
 }
 
-export function Chip({ label, isSelected, icon, style, ...touchableProps }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  isSelected,
+  icon,
+  isLabelHidden,
+  style,
+  ...touchableProps
+}: ChipProps): ReactElement {
   const palette = usePalette();
   const styles = useStyles();
   const contentColor = isSelected ? palette.onInverse : palette.text;
@@ -21,28 +31,35 @@ export function Chip({ label, isSelected, icon, style, ...touchableProps }: Chip
     <Touchable
       aria-label={label}
       aria-selected={isSelected}
-      style={[styles.chip, isSelected && styles.selected, style]}
+      style={[styles.target, style]}
       {...touchableProps}
     >
-      {icon && <Icon name={icon} size={18} color={contentColor} />}
-      <AppText variant="caption" face="semibold" color={contentColor}>
-        {label}
-      </AppText>
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={18} color={contentColor} />}
+        {!isLabelHidden && (
+          <AppText variant="caption" face="semibold" color={contentColor} style={styles.label}>
+            {label}
+          </AppText>
+        )}
+      </View>
     </Touchable>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
+  target: { justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
+    minHeight: 40,
+    paddingHorizontal: 14,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
   selected: { borderColor: palette.inverse, backgroundColor: palette.inverse },
+  label: { flexShrink: 1 },
 }));

@@ -19,6 +19,6 @@ export function ChipRow({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
+  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

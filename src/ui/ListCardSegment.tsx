@@ -8,13 +8,14 @@ import { Divider } from './Divider';
 interface ListCardSegmentProps extends PropsWithChildren {
   isFirst: boolean;
   isLast: boolean;
+  testID?: string;
 }
 
 /** Wraps one row of a virtualised list, so that consecutive rows form a card. */
-export function ListCardSegment({ isFirst, isLast, children }: ListCardSegmentProps): ReactElement {
+export function ListCardSegment({ isFirst, isLast, testID, children }: ListCardSegmentProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
+    <View testID={testID} style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
       {!isFirst && <Divider isInset />}
       {children}
     </View>

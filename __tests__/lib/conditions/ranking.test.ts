@@ -1,4 +1,4 @@
-import { rankByBestHour, rankByCurrentHour, type RankedSpot } from '../../../src/lib/conditions/ranking';
+import { rankSpots, type RankedSpot } from '../../../src/lib/conditions/ranking';
 import { buildOutlookFixture, buildSpotFixture, getFixtureTimeMs } from '../../support/forecastFixtures';
 
 const options = { nowMs: getFixtureTimeMs(9.5), favouriteIds: [], language: 'en' } as const;
@@ -17,14 +17,14 @@ const tiedOutlooks = [
   buildSpotFixture({ id: 'kourion', name: { en: 'Kourion', el: 'Κούριο' } }),
 ].map((spot) => buildOutlookFixture(undefined, spot));
 
-describe('rankByCurrentHour', () => {
+describe('rankSpots', () => {
   it('orders by the current score, with an unscored favourite last', () => {
-    const ranking = rankByCurrentHour(outlooks, { ...options, favouriteIds: ['missing'] });
+    const ranking = rankSpots(outlooks, { ...options, favouriteIds: ['missing'] });
     expect(getSpotIds(ranking)).toEqual(['constant', 'improving', 'missing']);
   });
 
   it('breaks a tie by favourite before name', () => {
-    const ranking = rankByCurrentHour(tiedOutlooks, { ...options, favouriteIds: ['reef'] });
+    const ranking = rankSpots(tiedOutlooks, { ...options, favouriteIds: ['reef'] });
     expect(getSpotIds(ranking)).toEqual(['reef', 'kourion', 'zygi']);
   });
 
@@ -32,12 +32,14 @@ describe('rankByCurrentHour', () => {
     ['en', ['kourion', 'reef', 'zygi']],
     ['el', ['zygi', 'kourion', 'reef']],
   ] as const)('breaks a tie by the %s name, whatever its case or accents', (language, expectedIds) => {
-    expect(getSpotIds(rankByCurrentHour(tiedOutlooks, { ...options, language }))).toEqual(expectedIds);
+    expect(getSpotIds(rankSpots(tiedOutlooks, { ...options, language }))).toEqual(expectedIds);
   });
-});
 
-describe('rankByBestHour', () => {
-  it('orders by the best remaining legal score', () => {
-    expect(getSpotIds(rankByBestHour(outlooks, options))).toEqual(['improving', 'constant', 'missing']);
+  it('orders a later day by its best legal score', () => {
+    expect(getSpotIds(rankSpots(outlooks, { ...options, nowMs: getFixtureTimeMs(-12) }))).toEqual([
+      'improving',
+      'constant',
+      'missing',
+    ]);
   });
 });

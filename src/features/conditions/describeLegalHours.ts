@@ -1,15 +1,15 @@
 import type { Localizer } from '../../i18n/localizer';
 import type { LegalHours } from '../../lib/rules/legalHours';
 import { formatClockRange } from '../../lib/time/cyprusTime';
-import type { Zone } from '../../lib/zones/zone';
+import type { SpotRestriction } from './spotRestriction';
 
-/** No hour is legal when the spot's `zone` is closed. */
+/** No hour is called legal in a closed zone, or where the rules are unknown. */
 export function describeLegalHours(
   { t }: Localizer,
   { opensAtMs, closesAtMs }: LegalHours,
-  zone: Zone | undefined,
+  restriction: SpotRestriction,
 ): string {
-  return zone?.restriction === 'closed'
-    ? t('conditions.zone.noFishing')
-    : t('conditions.legalHours', { hours: formatClockRange(opensAtMs, closesAtMs) });
+  if (restriction === 'closed') return t('conditions.zone.noFishing');
+  const hours = formatClockRange(opensAtMs, closesAtMs);
+  return t(restriction === 'unknown' ? 'conditions.daylightHours' : 'conditions.legalHours', { hours });
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { findSpotZone } from '../../data/zones/zoneQueries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useI18n } from '../../i18n/I18nContext';
@@ -14,10 +13,12 @@ import { ScreenScroll } from '../../ui/ScreenScroll';
 import { ForecastAttribution } from '../conditions/ForecastAttribution';
 import { DAY_OFFSETS } from '../conditions/forecastDays';
 import { NoForecastCard } from '../conditions/NoForecastCard';
+import { getSpotRestriction, isRecommendable } from '../conditions/spotRestriction';
 import { StaleNotice } from '../conditions/StaleNotice';
 import { useSelectedDay } from '../conditions/useSelectedDay';
 import { useSpotForecast } from '../conditions/useSpotForecast';
 import { NearbyZonesCard } from '../zones/NearbyZonesCard';
+import { SpotZoneNotice } from '../zones/SpotZoneNotice';
 import { DayPlanCard } from './DayPlanCard';
 import { DayStrip } from './DayStrip';
 import { HourlyConditions } from './HourlyConditions';
@@ -31,31 +32,24 @@ interface SpotDetailsProps {
 }
 
 export function SpotDetails({ spot, initialDayStartMs }: SpotDetailsProps): ReactElement {
-  const { t, language, nameLanguage } = useI18n();
+  const { t, language } = useI18n();
   const navigation = useAppNavigation();
   const nowMs = useNowMs();
   const forecast = useSpotForecast(spot.id);
   const { dayOffset, selectDay } = useSelectedDay(initialDayStartMs);
   const outlooks = DAY_OFFSETS.map((offset) => getDayOutlook(spot, forecast, nowMs, offset));
   const outlook = outlooks[dayOffset];
-  const zone = findSpotZone(spot, outlook.dayStartMs);
-  const isClosedZone = zone?.restriction === 'closed';
+  const restriction = getSpotRestriction(spot, outlook.dayStartMs);
 
   return (
     <ScreenScroll>
-      <SpotHero outlook={outlook} zone={zone} />
+      <SpotHero outlook={outlook} restriction={restriction} />
       {forecast && <StaleNotice fetchedAtMs={forecast.fetchedAtMs} />}
-      {zone && (
-        <Notice
-          tone={isClosedZone ? 'poor' : 'fair'}
-          title={zone.name[nameLanguage]}
-          body={zone.ruleText[language]}
-        />
-      )}
+      <SpotZoneNotice spot={spot} timeMs={outlook.dayStartMs} />
       <DayStrip outlooks={outlooks} dayOffset={dayOffset} onSelectDay={selectDay} />
       {outlook.hours.some(isScoredHour) ? (
         <>
-          <DayPlanCard outlook={outlook} canRecommend={!isClosedZone} />
+          <DayPlanCard outlook={outlook} canRecommend={isRecommendable(restriction)} />
           <HourlyConditions key={outlook.dayStartMs} outlook={outlook} />
         </>
       ) : (

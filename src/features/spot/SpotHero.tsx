@@ -8,7 +8,6 @@ import { findHeadlineHour } from '../../lib/conditions/headlineHour';
 import { getVerdict } from '../../lib/conditions/verdict';
 import { isWithinLegalHours } from '../../lib/rules/legalHours';
 import { formatClockTime } from '../../lib/time/cyprusTime';
-import type { Zone } from '../../lib/zones/zone';
 import { usePalette } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
@@ -19,15 +18,16 @@ import { describeConditions } from '../conditions/describeConditions';
 import { describeLegalHours } from '../conditions/describeLegalHours';
 import { HazardBadges } from '../conditions/HazardBadges';
 import { MISSING_VALUE } from '../conditions/scoreAppearance';
-import { ZoneBadge } from '../conditions/ZoneBadge';
+import { RestrictionBadge } from '../conditions/RestrictionBadge';
+import { isRecommendable, type SpotRestriction } from '../conditions/spotRestriction';
 import { VerdictBadge } from './VerdictBadge';
 
 interface SpotHeroProps {
   outlook: DayOutlook;
-  zone: Zone | undefined;
+  restriction: SpotRestriction;
 }
 
-export function SpotHero({ outlook, zone }: SpotHeroProps): ReactElement {
+export function SpotHero({ outlook, restriction }: SpotHeroProps): ReactElement {
   const localizer = useI18n();
   const { t } = localizer;
   const { onHero, onHeroMuted } = usePalette();
@@ -49,22 +49,19 @@ export function SpotHero({ outlook, zone }: SpotHeroProps): ReactElement {
       </AppText>
       <View style={styles.text}>
         <BadgeRow>
-          {zone?.restriction === 'closed' ? (
-            <ZoneBadge zone={zone} />
-          ) : (
-            hour && (
-              <VerdictBadge
-                verdict={verdict}
-                timeLabel={isToday ? t('spot.now') : t('spot.atTime', { time: formatClockTime(hour.timeMs) })}
-              />
-            )
+          {!isRecommendable(restriction) && <RestrictionBadge restriction={restriction} />}
+          {isRecommendable(restriction) && hour && (
+            <VerdictBadge
+              verdict={verdict}
+              timeLabel={isToday ? t('spot.now') : t('spot.atTime', { time: formatClockTime(hour.timeMs) })}
+            />
           )}
           {!hour && <Badge label={t('conditions.verdict.no_data')} />}
           {hour && verdict === 'hazardous' && <HazardBadges hour={hour} />}
         </BadgeRow>
         {hour && <AppText color={onHero}>{describeConditions(localizer, hour)}</AppText>}
         <AppText variant="caption" color={onHeroMuted}>
-          {describeLegalHours(localizer, outlook.legalHours, zone)}
+          {describeLegalHours(localizer, outlook.legalHours, restriction)}
         </AppText>
       </View>
     </HeroSurface>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { findSpotZone } from '../../data/zones/zoneQueries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useI18n } from '../../i18n/I18nContext';
 import type { DiveWindow } from '../../lib/conditions/diveWindow';
@@ -14,7 +13,8 @@ import { IconText } from '../../ui/IconText';
 import { Touchable } from '../../ui/Touchable';
 import { describeConditions } from '../conditions/describeConditions';
 import { MurkyNote } from '../conditions/MurkyNote';
-import { ZoneBadge } from '../conditions/ZoneBadge';
+import { RestrictionBadge } from '../conditions/RestrictionBadge';
+import { getSpotRestriction } from '../conditions/spotRestriction';
 import { WindowHeading } from './WindowHeading';
 
 interface BestWindowCardProps {
@@ -29,7 +29,6 @@ export function BestWindowCard({ diveWindow, dayOffset }: BestWindowCardProps): 
   const { onHero, onHeroMuted } = usePalette();
   const { hour, startMs, endMs } = diveWindow;
   const { spot, forecast, dayStartMs } = diveWindow.outlook;
-  const zone = findSpotZone(spot, dayStartMs);
 
   return (
     <Touchable onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id, dayStartMs })}>
@@ -67,7 +66,7 @@ export function BestWindowCard({ diveWindow, dayOffset }: BestWindowCardProps): 
               text={formatTemperature(hour.seaTempC)}
             />
           )}
-          {zone && <ZoneBadge zone={zone} />}
+          <RestrictionBadge restriction={getSpotRestriction(spot, dayStartMs)} />
         </View>
         <MurkyNote forecast={forecast} timeMs={hour.timeMs} color={onHero} />
       </HeroSurface>

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../hooks/useStores';
-import { rankByBestHour, rankByCurrentHour } from '../../lib/conditions/ranking';
+import { rankSpots } from '../../lib/conditions/ranking';
 import type { Spot } from '../../lib/spots/spot';
 import { getDayOutlook } from '../../store/conditions/getDayOutlook';
 import { SPACING } from '../../theme/tokens';
@@ -36,7 +36,6 @@ export function RankedSpotList({ spots, dayOffset, header, emptyState }: RankedS
     const outlooks = spots.map((spot) =>
       getDayOutlook(spot, forecasts[spot.id], rankingOptions.nowMs, dayOffset),
     );
-    const rankSpots = dayOffset === 0 ? rankByCurrentHour : rankByBestHour;
     return rankSpots(outlooks, rankingOptions).map(({ outlook }) => outlook.spot);
   }, [isLoaded, spots, forecasts, rankingOptions, dayOffset]);
 
@@ -46,7 +45,11 @@ export function RankedSpotList({ spots, dayOffset, header, emptyState }: RankedS
       data={rankedSpots}
       keyExtractor={(spot) => spot.id}
       renderItem={({ item, index }) => (
-        <ListCardSegment isFirst={index === 0} isLast={index === rankedSpots.length - 1}>
+        <ListCardSegment
+          testID={`spot-rank-${index + 1}`}
+          isFirst={index === 0}
+          isLast={index === rankedSpots.length - 1}
+        >
           <SpotRow spot={item} dayOffset={dayOffset} />
         </ListCardSegment>
       )}

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { findSpotZone } from '../../data/zones/zoneQueries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useI18n } from '../../i18n/I18nContext';
@@ -22,7 +21,8 @@ import { SpotName } from '../conditions/SpotName';
 import { StaleBadge } from '../conditions/StaleBadge';
 import { useSpotForecast } from '../conditions/useSpotForecast';
 import { WindTag } from '../conditions/WindTag';
-import { ZoneBadge } from '../conditions/ZoneBadge';
+import { RestrictionBadge } from '../conditions/RestrictionBadge';
+import { getSpotRestriction, isRecommendable } from '../conditions/spotRestriction';
 import { DayScoreBars } from './DayScoreBars';
 import { SpotDistance } from './SpotDistance';
 
@@ -39,17 +39,22 @@ export const SpotRow = memo(function SpotRow({ spot, dayOffset }: SpotRowProps):
   const outlook = getDayOutlook(spot, useSpotForecast(spot.id), nowMs, dayOffset);
   const { dayStartMs, legalHours } = outlook;
   const hour = findHeadlineHour(outlook, nowMs);
-  const zone = findSpotZone(spot, dayStartMs);
-  const isClosedZone = zone?.restriction === 'closed';
+  const restriction = getSpotRestriction(spot, dayStartMs);
   const isClosedHour = dayOffset === 0 && !isWithinLegalHours(legalHours, nowMs);
 
   return (
     <Touchable
-      testID="spot-row"
       onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id, dayStartMs })}
       style={styles.row}
     >
-      <ScoreBadge hour={hour} isSoft={isClosedZone || isClosedHour} />
+      <View style={styles.score}>
+        <ScoreBadge hour={hour} isSoft={isClosedHour || !isRecommendable(restriction)} />
+        {dayOffset > 0 && hour && (
+          <AppText variant="small" isMuted maxFontSizeMultiplier={1.4}>
+            {formatClockTime(hour.timeMs)}
+          </AppText>
+        )}
+      </View>
       <View style={styles.details}>
         <View style={styles.titleLine}>
           <SpotName spot={spot} />
@@ -65,18 +70,13 @@ export const SpotRow = memo(function SpotRow({ spot, dayOffset }: SpotRowProps):
           ) : (
             <Badge label={t('conditions.verdict.no_data')} />
           )}
-          {zone && <ZoneBadge zone={zone} />}
+          <RestrictionBadge restriction={restriction} />
           <StaleBadge forecast={outlook.forecast} />
         </BadgeRow>
         <View style={styles.captionLine}>
           <AppText variant="caption" isMuted>
-            {describeLegalHours(localizer, legalHours, zone)}
+            {describeLegalHours(localizer, legalHours, restriction)}
           </AppText>
-          {dayOffset > 0 && hour && !isClosedZone && (
-            <AppText variant="caption" isMuted>
-              {t('today.bestAt', { time: formatClockTime(hour.timeMs) })}
-            </AppText>
-          )}
           <SpotDistance spot={spot} />
         </View>
       </View>
@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },
+  score: { alignItems: 'center', gap: 2 },
   details: { flex: 1, gap: SPACING.xs },
   titleLine: {
     flexDirection: 'row',

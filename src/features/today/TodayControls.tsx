@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useNowMs } from '../../hooks/useNowMs';
 import { useI18n } from '../../i18n/I18nContext';
 import { getDayStartMs } from '../../lib/time/cyprusTime';
-import { RADIUS } from '../../theme/tokens';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
-import { IconButton } from '../../ui/IconButton';
 import { SearchField } from '../../ui/SearchField';
 import { DAY_OFFSETS } from '../conditions/forecastDays';
 import { SpotFilterChips } from '../conditions/SpotFilterChips';
@@ -32,11 +29,12 @@ export function TodayControls({
   return (
     <>
       <ChipRow>
-        <IconButton
+        <Chip
+          isLabelHidden
+          isSelected={search !== null}
           icon={search ? 'close' : 'magnify'}
           label={t(search ? 'today.closeSearch' : 'today.openSearch')}
           onPress={() => onChangeSearch(search ? null : EMPTY_SEARCH)}
-          style={styles.searchButton}
         />
         {DAY_OFFSETS.map((offset) => (
           <Chip
@@ -63,5 +61,3 @@ export function TodayControls({
     </>
   );
 }
-
-const styles = StyleSheet.create({ searchButton: { borderRadius: RADIUS.pill } });

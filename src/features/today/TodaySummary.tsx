@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { findSpotZone } from '../../data/zones/zoneQueries';
 import { useStores } from '../../hooks/useStores';
 import type { DayOutlook } from '../../lib/conditions/dayOutlook';
 import { findBestWindow, getWindowDayOffset } from '../../lib/conditions/diveWindow';
@@ -12,6 +11,7 @@ import { getDayOutlook } from '../../store/conditions/getDayOutlook';
 import { RADIUS } from '../../theme/tokens';
 import { Skeleton } from '../../ui/Skeleton';
 import { NoForecastCard } from '../conditions/NoForecastCard';
+import { getSpotRestriction, isRecommendable } from '../conditions/spotRestriction';
 import { StaleNotice } from '../conditions/StaleNotice';
 import { BestWindowCard } from './BestWindowCard';
 import { NoWindowCard } from './NoWindowCard';
@@ -36,8 +36,8 @@ export function TodaySummary({ spots, dayOffset }: TodaySummaryProps): ReactElem
 
   const windowDayOffset = dayOffset === 0 ? getWindowDayOffset(getOutlooks(0), nowMs) : dayOffset;
   const outlooks = getOutlooks(windowDayOffset);
-  const openOutlooks = outlooks.filter(
-    ({ spot, dayStartMs }) => findSpotZone(spot, dayStartMs)?.restriction !== 'closed',
+  const openOutlooks = outlooks.filter(({ spot, dayStartMs }) =>
+    isRecommendable(getSpotRestriction(spot, dayStartMs)),
   );
   const bestWindow = findBestWindow(openOutlooks, rankingOptions);
   const fetchedAtMs = bestWindow?.outlook.forecast?.fetchedAtMs ?? getLatestFetchMs(forecasts);

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { findSpotZone } from '../../data/zones/zoneQueries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useI18n } from '../../i18n/I18nContext';
@@ -18,7 +17,8 @@ import { ScoreBadge } from '../conditions/ScoreBadge';
 import { SpotName } from '../conditions/SpotName';
 import { StaleBadge } from '../conditions/StaleBadge';
 import { useSpotForecast } from '../conditions/useSpotForecast';
-import { ZoneBadge } from '../conditions/ZoneBadge';
+import { RestrictionBadge } from '../conditions/RestrictionBadge';
+import { getSpotRestriction, isRecommendable } from '../conditions/spotRestriction';
 
 /** One spot's best legal score on each day. Its best good day is drawn solid. */
 export const WeekRow = memo(function WeekRow({ spot }: { spot: Spot }): ReactElement {
@@ -32,11 +32,10 @@ export const WeekRow = memo(function WeekRow({ spot }: { spot: Spot }): ReactEle
     const outlook = getDayOutlook(spot, forecast, nowMs, dayOffset);
     return { dayStartMs: outlook.dayStartMs, hour: findBestHour(outlook, nowMs) };
   });
-  const zones = days.map(({ dayStartMs }) => findSpotZone(spot, dayStartMs));
-  const closedZone = zones.find((zone) => zone?.restriction === 'closed');
-  const zone = closedZone ?? zones[0];
+  const restrictions = days.map(({ dayStartMs }) => getSpotRestriction(spot, dayStartMs));
+  const restriction = restrictions.includes('closed') ? 'closed' : restrictions[0];
   const goodScores = days.map(({ hour }) =>
-    hour && !closedZone && getVerdict(hour, true) === 'good' ? hour.score : null,
+    hour && isRecommendable(restriction) && getVerdict(hour, true) === 'good' ? hour.score : null,
   );
   const bestScore = Math.max(...goodScores.filter((score) => score !== null));
 
@@ -44,7 +43,7 @@ export const WeekRow = memo(function WeekRow({ spot }: { spot: Spot }): ReactEle
     <View style={styles.row}>
       <View style={styles.title}>
         <SpotName spot={spot} />
-        {zone && <ZoneBadge zone={zone} />}
+        <RestrictionBadge restriction={restriction} />
         <StaleBadge forecast={forecast} />
       </View>
       <View style={styles.cells}>

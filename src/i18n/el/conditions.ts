@@ -2,6 +2,7 @@ export const conditions = {
   score: 'Βαθμός %{score}',
   noScore: 'Χωρίς βαθμό',
   legalHours: 'Επιτρέπεται %{hours}',
+  daylightHours: 'Φως ημέρας %{hours}',
   windClass: { onshore: 'Πελαγίσιος', cross_shore: 'Πλάγιος', offshore: 'Στεριανός' },
   hazard: {
     thunder: 'Καταιγίδα',
@@ -44,7 +45,12 @@ export const conditions = {
     notSaved: 'Η πρόγνωση δεν αποθηκεύτηκε για χρήση χωρίς σήμα. Ελέγξτε τον ελεύθερο χώρο του τηλεφώνου.',
     upToDate: 'Η πρόγνωση είναι ενημερωμένη.',
   },
-  zone: { closed: 'Απαγορευμένη ζώνη', caution: 'Ζώνη προσοχής', noFishing: 'Απαγορεύεται το ψάρεμα' },
+  zone: {
+    closed: 'Απαγορευμένη ζώνη',
+    caution: 'Ζώνη προσοχής',
+    unknown: 'Χωρίς δεδομένα ζωνών',
+    noFishing: 'Απαγορεύεται το ψάρεμα',
+  },
   filter: {
     all: 'Όλα',
     favourites: 'Αγαπημένα',

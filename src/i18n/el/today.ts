@@ -19,7 +19,6 @@ export const today = {
   },
   spotCount: { one: '1 σημείο', other: '%{count} σημεία' },
   byBestHour: 'καλύτερη νόμιμη ώρα',
-  bestAt: 'Καλύτερα %{time}',
   distance: '%{distance}',
   refresh: 'Ενημέρωση πρόγνωσης',
 };

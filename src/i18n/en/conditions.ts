@@ -2,6 +2,7 @@ export const conditions = {
   score: 'Score %{score}',
   noScore: 'No score',
   legalHours: 'Legal %{hours}',
+  daylightHours: 'Daylight %{hours}',
   windClass: { onshore: 'Onshore', cross_shore: 'Cross-shore', offshore: 'Offshore' },
   hazard: {
     thunder: 'Thunder',
@@ -43,7 +44,12 @@ export const conditions = {
     notSaved: "The forecast couldn't be saved for offline use. Check your phone's free space.",
     upToDate: 'The forecast is up to date.',
   },
-  zone: { closed: 'Closed zone', caution: 'Caution zone', noFishing: 'No fishing here' },
+  zone: {
+    closed: 'Closed zone',
+    caution: 'Caution zone',
+    unknown: 'No zone data',
+    noFishing: 'No fishing here',
+  },
   filter: {
     all: 'All',
     favourites: 'Favourites',

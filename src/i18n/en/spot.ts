@@ -57,7 +57,7 @@ export const spot = {
     title: 'Seabed',
     depthAt: 'About %{depth} deep, %{distance} from shore',
     shore: 'Shore',
-    caveat: 'Generalised depths. Reefs and pinnacles are not shown.',
+    caveat: 'Generalised depths, without reefs or pinnacles.',
   },
   localNote: 'Good to know',
   edit: 'Edit this spot',

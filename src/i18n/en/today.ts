@@ -19,7 +19,6 @@ export const today = {
   },
   spotCount: { one: '1 spot', other: '%{count} spots' },
   byBestHour: 'best legal hour',
-  bestAt: 'Best at %{time}',
   distance: '%{distance} away',
   refresh: 'Update the forecast',
 };

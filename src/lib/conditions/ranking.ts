@@ -1,8 +1,8 @@
 import type { Spot } from '../spots/spot';
 import type { Language } from '../text/localizedText';
-import { getHourStartMs } from '../time/cyprusTime';
-import { findBestHour, type DayOutlook } from './dayOutlook';
+import type { DayOutlook } from './dayOutlook';
 import type { ForecastHour } from './forecastHour';
+import { findHeadlineHour } from './headlineHour';
 
 export interface RankingOptions {
   nowMs: number;
@@ -31,27 +31,14 @@ export function createTieBreaker({
     collator.compare(first.name[language], second.name[language]);
 }
 
-function sortByScore(rankedSpots: RankedSpot[], options: RankingOptions): RankedSpot[] {
+/** Ranks the outlooks of one day by their headline hour. Spots without a score come last. */
+export function rankSpots(outlooks: readonly DayOutlook[], options: RankingOptions): RankedSpot[] {
   const breakTie = createTieBreaker(options);
-  return rankedSpots.sort(
-    (first, second) =>
-      (second.hour?.score ?? UNSCORED_RANK) - (first.hour?.score ?? UNSCORED_RANK) ||
-      breakTie(first.outlook.spot, second.outlook.spot),
-  );
-}
-
-/** Ranks today's outlooks by the current hour. Spots without a score come last. */
-export function rankByCurrentHour(outlooks: readonly DayOutlook[], options: RankingOptions): RankedSpot[] {
-  const currentHourMs = getHourStartMs(options.nowMs);
-  const rankedSpots = outlooks.map((outlook) => ({
-    outlook,
-    hour: outlook.hours.find((hour) => hour.timeMs === currentHourMs) ?? null,
-  }));
-  return sortByScore(rankedSpots, options);
-}
-
-/** Ranks the outlooks of one day by their best legal hour. Spots without a score come last. */
-export function rankByBestHour(outlooks: readonly DayOutlook[], options: RankingOptions): RankedSpot[] {
-  const rankedSpots = outlooks.map((outlook) => ({ outlook, hour: findBestHour(outlook, options.nowMs) }));
-  return sortByScore(rankedSpots, options);
+  return outlooks
+    .map((outlook) => ({ outlook, hour: findHeadlineHour(outlook, options.nowMs) }))
+    .sort(
+      (first, second) =>
+        (second.hour?.score ?? UNSCORED_RANK) - (first.hour?.score ?? UNSCORED_RANK) ||
+        breakTie(first.outlook.spot, second.outlook.spot),
+    );
 }
