@@ -138,7 +138,7 @@ export const PLACES: readonly Place[] = [
   { kind: 'cape', name: { en: 'Cape Drepano', el: 'Ακρωτήριο Δρέπανο' }, lat: 34.902, lon: 32.316, rank: 3 },
   {
     kind: 'cape',
-    name: { en: 'Cape Geranisos', el: 'Ακρωτήριο Γερόνησος' },
+    name: { en: 'Cape Geranisos', el: 'Ακρωτήριο Γεράνησος' },
     lat: 35.017,
     lon: 32.289,
     rank: 3,

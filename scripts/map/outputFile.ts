@@ -1,0 +1,5 @@
+export interface OutputFile {
+  /** Relative to the output directory. */
+  path: string;
+  content: Buffer | string;
+}

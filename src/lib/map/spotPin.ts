@@ -1,0 +1,28 @@
+import { getScoreBand, type ScoreBand } from '../conditions/diveScore';
+import type { ForecastHour } from '../conditions/forecastHour';
+import { getVerdict } from '../conditions/verdict';
+import type { LegalHours } from '../rules/legalHours';
+import type { Spot } from '../spots/spot';
+import type { Zone } from '../zones/zone';
+
+/** A spot at the time that the map shows. */
+export interface SpotPin {
+  spot: Spot;
+  hour: ForecastHour;
+  fetchedAtMs: number | undefined;
+  legalHours: LegalHours;
+  isLegalHour: boolean;
+  /** The zone in force at the spot. */
+  zone: Zone | undefined;
+}
+
+/** `night`: outside legal hours. `closed`: inside a closed zone. */
+export type PinTone = ScoreBand | 'night' | 'closed' | 'unknown';
+
+/** A pin takes its score's colour only where and when diving is legal and the forecast is complete. */
+export function getPinTone({ hour, isLegalHour, zone }: SpotPin): PinTone {
+  if (zone?.restriction === 'closed') return 'closed';
+  if (hour.score === null) return 'unknown';
+  if (!isLegalHour) return 'night';
+  return getVerdict(hour, isLegalHour) === 'incomplete_data' ? 'unknown' : getScoreBand(hour.score);
+}
