@@ -6,6 +6,7 @@ import { App } from './App';
 import { AndroidDateTimePicker } from './src/features/platform/AndroidDateTimePicker';
 import { IosDateTimePicker } from './src/features/platform/IosDateTimePicker';
 import type { PlatformComponents } from './src/features/platform/PlatformComponents';
+import { NativeMapCanvas } from './src/map/NativeMapCanvas';
 import { createDeviceServices } from './src/services/device/createDeviceServices';
 
 // At module scope, because the system can run the background location task without mounting a component.
@@ -13,6 +14,7 @@ const services = createDeviceServices();
 
 const components: PlatformComponents = {
   DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+  MapCanvas: NativeMapCanvas,
   RefreshControl,
 };
 

@@ -6,11 +6,13 @@ import type { PreviewParameters } from '../previewParameters';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserRefreshControl } from './BrowserRefreshControl';
 import { createSimulator, type Simulator } from './createSimulator';
+import { BrowserMapCanvas } from './map/BrowserMapCanvas';
 
 const FIX_INTERVAL_MS = 3000;
 
 const COMPONENTS: PlatformComponents = {
   DateTimePicker: BrowserDateTimePicker,
+  MapCanvas: BrowserMapCanvas,
   RefreshControl: BrowserRefreshControl,
 };
 

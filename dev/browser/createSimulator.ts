@@ -8,6 +8,7 @@ import { createBrowserLinks } from './createBrowserLinks';
 import { createBrowserShareSheet } from './createBrowserShareSheet';
 import { createBrowserSounds } from './createBrowserSounds';
 import { createBrowserStorage } from './createBrowserStorage';
+import { createBrowserMapAssets } from './map/createBrowserMapAssets';
 import { seedSettings } from './seedSettings';
 
 /** A simulated phone. */
@@ -49,6 +50,7 @@ export async function createSimulator(parameters: PreviewParameters): Promise<Si
     documentPicker: createBrowserDocumentPicker(),
     fetch: isForecastLive ? createLiveFetch(fakes.network) : fakes.fetch,
     links: createBrowserLinks(fakes.links),
+    mapAssets: createBrowserMapAssets(),
     shareSheet: createBrowserShareSheet(fakes.shareSheet),
     sounds: createBrowserSounds(fakes.sounds),
   };

@@ -10,6 +10,7 @@ import { createFakeId } from './createFakeId';
 import { createFakeLifecycle, type FakeLifecycle } from './createFakeLifecycle';
 import { createFakeLinks, type FakeLinks } from './createFakeLinks';
 import { createFakeLocation, type FakeLocation, type FakePosition } from './createFakeLocation';
+import { createFakeMapAssets, type FakeMapAssets } from './createFakeMapAssets';
 import { createFakeNetwork, type FakeNetwork } from './createFakeNetwork';
 import { createFakeNotifier, type FakeNotifier } from './createFakeNotifier';
 import { createFakeShareSheet, type FakeShareSheet } from './createFakeShareSheet';
@@ -31,6 +32,7 @@ export interface FakeServices extends Services {
   lifecycle: FakeLifecycle;
   links: FakeLinks;
   location: FakeLocation;
+  mapAssets: FakeMapAssets;
   network: FakeNetwork;
   notifier: FakeNotifier;
   shareSheet: FakeShareSheet;
@@ -73,6 +75,7 @@ export function createFakeServices(options: FakeServicesOptions = {}): FakeServi
     lifecycle,
     links: createFakeLinks(),
     location,
+    mapAssets: createFakeMapAssets(),
     network,
     notifier: createFakeNotifier(clock),
     shareSheet: createFakeShareSheet(),

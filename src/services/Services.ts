@@ -7,6 +7,7 @@ import type { Haptics } from './Haptics';
 import type { HttpFetch } from './HttpFetch';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LocationProvider } from './LocationProvider';
+import type { MapAssets } from './MapAssets';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { Notifier } from './Notifier';
 import type { ScreenWakeLock } from './ScreenWakeLock';
@@ -27,6 +28,7 @@ export interface Services {
   lifecycle: AppLifecycle;
   links: SystemLinks;
   location: LocationProvider;
+  mapAssets: MapAssets;
   network: NetworkMonitor;
   notifier: Notifier;
   shareSheet: ShareSheet;

@@ -1,6 +1,8 @@
 import { createContext, useContext, type ComponentType } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
+import type { MapCanvasProps } from '../../map/MapCanvasProps';
+
 import type { PickerState } from '../../lib/time/pickerSelection';
 
 /**
@@ -17,6 +19,7 @@ export interface DateTimePickerProps extends PickerState {
 export interface PlatformComponents {
   RefreshControl: ComponentType<RefreshControlProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  MapCanvas: ComponentType<MapCanvasProps>;
 }
 
 export const PlatformComponentsContext = createContext<PlatformComponents | null>(null);

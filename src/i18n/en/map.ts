@@ -1,1 +1,57 @@
-export const map = {};
+export const map = {
+  canvas:
+    'Map of the Cyprus coast with depths, no-fishing zones and spot scores. Today lists the same spots.',
+  fallback: "Couldn't load the detailed map. Zones and the GPS check still work.",
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  locate: 'Show my position',
+  noPosition: 'No position yet. Try again under open sky.',
+  positionOffMap: "You're outside the area of this map.",
+  markPoint: 'Mark a point',
+  scale: 'Scale: %{distance}',
+  layers: { zones: 'Zones', wind: 'Wind', waves: 'Waves' },
+  timeline: {
+    label: 'Forecast hour',
+    now: 'Now',
+    previous: 'One hour earlier',
+    next: 'One hour later',
+    reset: '%{time}. Back to now',
+  },
+  stale: 'Forecast from %{time}',
+  openSpot: 'Full forecast',
+  waves: 'Waves %{height}',
+  visibility: 'Visibility ~%{distance}',
+  nextZone: 'Next zone here (%{number}/%{total})',
+  point: {
+    title: 'Marked point',
+    hint: 'Tap the map to move the marker.',
+    save: 'Save as my spot',
+  },
+  legend: {
+    title: 'Legend',
+    pins: 'Spot scores',
+    pin: {
+      good: '70–100: good',
+      fair: '40–69: fair',
+      poor: '0–39: poor',
+      hazard: 'Hazard in that hour',
+      closed: 'Inside a closed zone',
+      unknown: 'Forecast missing or incomplete',
+    },
+    wind: 'Where the wind blows to',
+    zones: 'No-fishing zones',
+    outline: {
+      firm: 'Closed, published boundary',
+      approximate: 'Closed, approximate boundary',
+      caution: 'Check first, or out of season',
+    },
+    depths: 'Generalised depths',
+    depthCaveat: 'They show no reefs or rocks. Not for navigation.',
+    waveHeight: 'Wave height',
+    range: '%{title}: from %{min} to %{max}',
+    waveCaveat: 'From the nearest spot. Grey means no forecast.',
+    mapCredit: '© OpenStreetMap contributors',
+    dataCredit:
+      'Depths: EMODnet Bathymetry. Towns: GeoNames. Zones: ProtectedSeas Navigator, OpenStreetMap and openAIP.',
+  },
+};

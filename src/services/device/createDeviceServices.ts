@@ -8,6 +8,7 @@ import { createDeviceHaptics } from './createDeviceHaptics';
 import { createDeviceLifecycle } from './createDeviceLifecycle';
 import { createDeviceLinks } from './createDeviceLinks';
 import { createDeviceLocation } from './createDeviceLocation';
+import { createDeviceMapAssets } from './createDeviceMapAssets';
 import { createDeviceNetwork } from './createDeviceNetwork';
 import { createDeviceNotifier } from './createDeviceNotifier';
 import { createDeviceShareSheet } from './createDeviceShareSheet';
@@ -29,6 +30,7 @@ export function createDeviceServices(): Services {
     lifecycle,
     links: createDeviceLinks(),
     location: createDeviceLocation(),
+    mapAssets: createDeviceMapAssets(),
     network: createDeviceNetwork(),
     notifier: createDeviceNotifier(lifecycle),
     shareSheet: createDeviceShareSheet(),

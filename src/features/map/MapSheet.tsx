@@ -1,0 +1,58 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type PropsWithChildren, type ReactElement } from 'react';
+import { BackHandler } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { useI18n } from '../../i18n/I18nContext';
+import { createStylesHook } from '../../theme/createStylesHook';
+import { FLOATING_SHADOW, RADIUS, SPACING } from '../../theme/tokens';
+import { IconButton } from '../../ui/IconButton';
+
+const MAX_HEIGHT_RATIO = 0.52;
+
+/** A sheet that leaves the map usable. It is open while it is mounted. `children` keep the top right corner free. */
+export function MapSheet({ onClose, children }: PropsWithChildren<{ onClose(): void }>): ReactElement {
+  const { t } = useI18n();
+  const { height } = useSafeAreaFrame();
+  const styles = useStyles();
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
+  return (
+    <BottomSheet
+      // By default the sheet is one accessibility element, which hides its content on iOS.
+      accessible={false}
+      enablePanDownToClose
+      maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
+      onClose={onClose}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <BottomSheetScrollView contentContainerStyle={styles.content}>
+        {children}
+        <IconButton isPlain icon="close" label={t('common.close')} onPress={onClose} style={styles.close} />
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  background: { ...FLOATING_SHADOW, borderRadius: RADIUS.sheet, backgroundColor: palette.surface },
+  handle: { backgroundColor: palette.controlBorder },
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.lg,
+  },
+  close: { position: 'absolute', top: 0, right: SPACING.xs },
+}));

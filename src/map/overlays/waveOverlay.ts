@@ -1,0 +1,45 @@
+import { WAVE_BAND } from '../../data/waveBand';
+import type { SpotPin } from '../../lib/map/spotPin';
+import { UNKNOWN_WAVE_COLOR, WAVE_COLOR_STOPS } from '../../theme/mapPalettes';
+import { LAND_LAYER_ID } from '../buildMapStyle';
+import { buildLookup, toVisibility, type Expression } from '../expressions';
+import type { MapOverlay } from '../MapCanvasProps';
+
+const WAVE_OVERLAY_ID = 'waves';
+const UNKNOWN_HEIGHT_M = -1;
+
+function buildWaveColor(pins: readonly SpotPin[]): Expression<'interpolate'> {
+  const heightsM = pins.map(({ spot, hour }) => [spot.id, hour.waveHeightM ?? UNKNOWN_HEIGHT_M] as const);
+  return [
+    'interpolate',
+    ['linear'],
+    buildLookup('spotId', heightsM, UNKNOWN_HEIGHT_M),
+    UNKNOWN_HEIGHT_M,
+    UNKNOWN_WAVE_COLOR,
+    ...WAVE_COLOR_STOPS.flatMap(({ heightM, color }) => [heightM, color]),
+  ];
+}
+
+/** The geometry is constant. An hour changes only the colour expression, and nothing while the band is hidden. */
+export function buildWaveOverlay(pins: readonly SpotPin[], isVisible: boolean): MapOverlay {
+  const bundledPins = pins.filter(({ spot }) => !spot.isOwn);
+  return {
+    id: WAVE_OVERLAY_ID,
+    beforeLayerId: LAND_LAYER_ID,
+    data: WAVE_BAND,
+    layers: [
+      {
+        id: 'wave-band',
+        type: 'fill',
+        source: WAVE_OVERLAY_ID,
+        layout: { visibility: toVisibility(isVisible) },
+        paint: {
+          'fill-color': isVisible ? buildWaveColor(bundledPins) : UNKNOWN_WAVE_COLOR,
+          'fill-opacity': 0.8,
+          // Antialiasing would draw a seam between neighbouring cells.
+          'fill-antialias': false,
+        },
+      },
+    ],
+  };
+}
