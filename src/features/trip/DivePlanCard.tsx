@@ -6,7 +6,7 @@ import { useShowToast } from '../../hooks/useShowToast';
 import { useSpots } from '../../hooks/useSpots';
 import { useI18n } from '../../i18n/I18nContext';
 import type { Localizer } from '../../i18n/localizer';
-import { formatDecimalDegrees, formatDegreesMinutes } from '../../lib/geo/formatCoordinates';
+import { formatDecimalDegrees, formatPosition } from '../../lib/geo/formatCoordinates';
 import { formatClockTime } from '../../lib/time/cyprusTime';
 import type { Trip } from '../../lib/trip/trip';
 import { AppText } from '../../ui/AppText';
@@ -16,13 +16,12 @@ import { Card } from '../../ui/Card';
 
 function buildPlanParagraphs({ spotName, position, dueBackAtMs }: Trip, localizer: Localizer): string[] {
   const { t, nameLanguage, formatLongDate } = localizer;
-  const { lat, lon } = formatDegreesMinutes(position);
   return [
     [
       t('trip.plan.where', { spot: spotName[nameLanguage], date: formatLongDate(dueBackAtMs) }),
       t('trip.plan.when', { time: formatClockTime(dueBackAtMs) }),
     ].join(' '),
-    t('trip.plan.position', { position: `${lat} ${lon} (${formatDecimalDegrees(position)})` }),
+    t('trip.plan.position', { position: `${formatPosition(position)} (${formatDecimalDegrees(position)})` }),
     t('trip.plan.whomToCall', { emergency: CONTACTS.emergency[0].phone, rescue: CONTACTS.rescue[0].phone }),
   ];
 }

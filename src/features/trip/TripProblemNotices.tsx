@@ -1,19 +1,19 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 
+import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useI18n } from '../../i18n/I18nContext';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { LocationAccessNotice } from '../zones/LocationAccessNotice';
-import { useOpenSettings } from './useOpenSettings';
 import { useTripProblems } from './useTripProblems';
 
 function NotificationsDeniedNotice(): ReactElement {
   const { t } = useI18n();
   const { lifecycle } = useServices();
   const { trip } = useStores();
-  const openSettings = useOpenSettings();
+  const openSettings = useOpenSystemSettings();
   const hasOpenedSettings = useRef(false);
 
   // Only a return from the settings asks again: on Android the prompt itself also causes a resume.

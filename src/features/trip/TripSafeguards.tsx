@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useNowMs } from '../../hooks/useNowMs';
+import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { useServices } from '../../hooks/useServices';
 import { useI18n } from '../../i18n/I18nContext';
 import { formatClockTime } from '../../lib/time/cyprusTime';
@@ -8,7 +9,6 @@ import { CLOSING_REMINDER_LEAD_MIN, getTripEndMs, listTripReminders, type Trip }
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
-import { useOpenSettings } from './useOpenSettings';
 import type { TripProblem } from './useTripProblems';
 
 /** Lists what the trip does, and omits whatever one of `problems` prevents. */
@@ -21,7 +21,7 @@ export function TripSafeguards({
 }): ReactElement {
   const { t } = useI18n();
   const { links } = useServices();
-  const openSettings = useOpenSettings();
+  const openSettings = useOpenSystemSettings();
   const nowMs = useNowMs();
   const hasReminders = !problems.includes('notifications_denied') && !problems.includes('reminders_failed');
   const hasZoneWarnings = problems.every((problem) => problem === 'reminders_failed');

@@ -13,6 +13,7 @@ export const ownSpots = {
     title: 'No spots of your own yet',
     body: 'Add your reef to get its forecast, score and legal hours. You can also press and hold on the map.',
   },
+  readFailed: { title: "Your spots couldn't be read", body: "They're still on your phone, untouched." },
   limit: { title: 'You have %{maxCount} spots, the most that fit', body: 'Delete one to add another.' },
   name: 'Name',
   namePlaceholder: 'Grouper ledge',

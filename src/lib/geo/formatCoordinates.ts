@@ -19,6 +19,12 @@ export function formatDegreesMinutes({ lat, lon }: Coordinates): { lat: string; 
   };
 }
 
+/** Both angles of `formatDegreesMinutes` in one line of text, which can wrap only between them. */
+export function formatPosition(position: Coordinates): string {
+  const { lat, lon } = formatDegreesMinutes(position);
+  return [lat, lon].map((angle) => angle.replaceAll(' ', '\u00a0')).join(' ');
+}
+
 /** Decimal degrees, as map apps accept them in every language: `34.99183, 34.07715`. */
 export function formatDecimalDegrees({ lat, lon }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
