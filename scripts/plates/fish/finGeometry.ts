@@ -22,6 +22,7 @@ function buildRays(fin: FinDefinition): Sampler[] {
   const base = createSampler(fin.base);
   const tips = createSampler(fin.tips);
   const totalCount = spineCount + rayCount;
+  // An array with one point for each ray gives the tips directly, without resampling.
   const explicitTips = typeof fin.tips !== 'string' && fin.tips.length === totalCount ? fin.tips : undefined;
   return createRange(totalCount).map((fraction, index) => {
     const jitter = fin.freeRays || index < spineCount ? 0.03 : 0.004;

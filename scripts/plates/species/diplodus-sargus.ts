@@ -1,4 +1,5 @@
 import { createFishPlate } from '../fish/createFishPlate';
+import { createIridescence } from '../fish/iridescence';
 
 export const plate = createFishPlate({
   palette: { shadow: '#27302f', highlight: '#ffffff', outline: '#74807f' },
@@ -16,7 +17,7 @@ export const plate = createFishPlate({
     scales: { rowCount: 23, length: 19, opacity: 0.9 },
     lateralLine: { path: '312,215 420,192 550,205 680,250 790,298 900,312', dashes: '7 4' },
     markings: [
-      { kind: 'band', depthRange: [0.54, 0.68], color: '#b4d0e4', opacity: 0.3, blur: 14 },
+      ...createIridescence([230, 338]),
       {
         kind: 'bars',
         positionsX: [360, 466, 570, 668, 756],
@@ -44,7 +45,6 @@ export const plate = createFishPlate({
         opacity: 0.6,
         blur: 16,
       },
-      { kind: 'ellipse', center: [300, 250], radius: [20, 26], color: '#c4ad6c', opacity: 0.4, blur: 9 },
     ],
     overlays: [
       {
@@ -111,7 +111,7 @@ export const plate = createFishPlate({
     },
     pelvic: {
       base: '376,468 412,462',
-      tips: '478,560 488,528 482,492',
+      tips: '502,552 488,520 470,489',
       spineCount: 1,
       rayCount: 5,
       membraneColor: '#30383b',
