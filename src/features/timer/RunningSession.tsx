@@ -83,7 +83,7 @@ export function RunningSession({ session }: { session: ActiveSession }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, paddingBottom: SPACING.lg },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, paddingBottom: SPACING.lg },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   endButton: { flexGrow: 1 },
   pauseButton: { flexGrow: 3 },
