@@ -4,10 +4,10 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { usePalette } from '../theme/ThemeContext';
-import { RADIUS } from '../theme/tokens';
+import { RADIUS, SPACING } from '../theme/tokens';
 
 interface HeroSurfaceProps extends ViewProps {
-  /** Continues a header of the gradient's first colour without a seam. */
+  /** As the first child of a `ScreenScroll`, continues a header of the gradient's first colour. */
   isBelowHeader?: boolean;
 }
 
@@ -40,6 +40,11 @@ export function HeroSurface({
 
 const styles = StyleSheet.create({
   surface: { overflow: 'hidden', borderRadius: RADIUS.card },
-  belowHeader: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  belowHeader: {
+    marginTop: -SPACING.xs,
+    marginHorizontal: -SPACING.lg,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+  },
   waves: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 64, pointerEvents: 'none' },
 });
