@@ -18,7 +18,7 @@ export const RULE_SECTIONS: readonly RuleSection[] = [
   {
     id: 'licence',
     title: { en: 'Licence', el: 'Άδεια' },
-    headline: { en: 'Everyone needs their own', el: 'Ο καθένας χρειάζεται τη δική του' },
+    headline: { en: 'Everyone needs their own', el: 'Ατομική και υποχρεωτική' },
     points: [
       {
         en: `The fisheries department issues it for €${LICENCE_FEE_EUR}, in about two working days. It expires on 31 December, whenever you buy it.`,
@@ -41,7 +41,7 @@ export const RULE_SECTIONS: readonly RuleSection[] = [
   {
     id: 'hours',
     title: { en: 'Hours and gear', el: 'Ώρες και εξοπλισμός' },
-    headline: { en: 'Daylight and breath-hold only', el: 'Μόνο ημέρα και μόνο με άπνοια' },
+    headline: { en: 'By day, on one breath', el: 'Μόνο ημέρα και μόνο με άπνοια' },
     points: [
       {
         en: 'Spearfishing is allowed from sunrise to sunset. Each spot shows its exact times.',
@@ -77,16 +77,16 @@ export const RULE_SECTIONS: readonly RuleSection[] = [
     id: 'catchLimits',
     title: { en: 'Catch limits', el: 'Όρια ψαριάς' },
     headline: {
-      en: `${dailyKgLimit} kg plus ${extraFishAllowed} fish of any weight`,
-      el: `${dailyKgLimit} kg συν ${extraFishAllowed} ψάρι κάθε βάρους`,
+      en: `${dailyKgLimit} kg plus ${extraFishAllowed} fish`,
+      el: `${dailyKgLimit} kg συν ${extraFishAllowed} ψάρι`,
     },
     points: [
       {
-        en: 'The limit is per person, for each trip and for any 24 hours.',
-        el: 'Το όριο ισχύει ανά άτομο, για κάθε εξόρμηση και για κάθε 24ωρο.',
+        en: 'The limit is per person, for each trip and for any 24 hours. The extra fish may be of any weight.',
+        el: 'Το όριο ισχύει ανά άτομο, για κάθε εξόρμηση και για κάθε 24ωρο. Το επιπλέον ψάρι μπορεί να έχει οποιοδήποτε βάρος.',
       },
       {
-        en: `From a boat, a limit for the whole boat also applies: ${BOAT_LIMIT_KG} kg, or ${dailyKgLimit} kg plus ${extraFishAllowed} fish, or ${dailyKgLimit} kg plus its albacore.`,
+        en: `From a boat, a limit for the whole boat also applies: ${BOAT_LIMIT_KG} kg, or ${dailyKgLimit} kg plus ${extraFishAllowed} fish, or ${dailyKgLimit} kg plus the albacore allowance.`,
         el: `Από σκάφος ισχύει και όριο για όλο το σκάφος: ${BOAT_LIMIT_KG} kg, ή ${dailyKgLimit} kg συν ${extraFishAllowed} ψάρι, ή ${dailyKgLimit} kg συν τους επιτρεπόμενους μακρύπτερους τόνους.`,
       },
       {
@@ -103,7 +103,7 @@ export const RULE_SECTIONS: readonly RuleSection[] = [
   {
     id: 'sizes',
     title: { en: 'Minimum sizes', el: 'Ελάχιστα μεγέθη' },
-    headline: { en: 'Measure from snout to tail tip', el: 'Από το ρύγχος ως την άκρη της ουράς' },
+    headline: { en: 'From snout to tail tip', el: 'Από το ρύγχος ως την άκρη της ουράς' },
     points: [
       {
         en: 'A fish below its minimum may not be kept. Fish look larger underwater, so leave a margin.',
@@ -118,7 +118,7 @@ export const RULE_SECTIONS: readonly RuleSection[] = [
   {
     id: 'closedPlaces',
     title: { en: 'Closed places', el: 'Απαγορευμένες περιοχές' },
-    headline: { en: 'Check the map before you dive', el: 'Δείτε τον χάρτη πριν βουτήξετε' },
+    headline: { en: 'Check the map first', el: 'Δείτε πρώτα τον χάρτη' },
     points: [
       {
         en: 'Stay out of closed marine protected areas, wreck reserves, ports and marinas, and keep clear of firing ranges.',

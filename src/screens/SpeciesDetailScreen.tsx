@@ -1,15 +1,15 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { findSpecies } from '../data/species/speciesCatalog';
 import { DangerCard } from '../features/species/DangerCard';
 import { LookAlikes } from '../features/species/LookAlikes';
+import { ProtectedLookAlikeNotice } from '../features/species/ProtectedLookAlikeNotice';
 import { SpeciesHeading } from '../features/species/SpeciesHeading';
 import { SpeciesPlate } from '../features/species/SpeciesPlate';
 import { SpeciesRules } from '../features/species/SpeciesRules';
+import { SpeciesStackHeader } from '../features/species/SpeciesStackHeader';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useI18n } from '../i18n/I18nContext';
-import { usePalette } from '../theme/ThemeContext';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -24,10 +24,9 @@ const SCROLL_THROTTLE_MS = 16;
 
 export function SpeciesDetailScreen({ route }: ScreenProps<'SpeciesDetail'>): ReactElement {
   const { t, language, nameLanguage, formatDepth } = useI18n();
-  const palette = usePalette();
   const navigation = useAppNavigation();
   const headingOffsetRef = useRef(Infinity);
-  const [isHeadingHidden, setIsHeadingHidden] = useState(false);
+  const [isPlateVisible, setIsPlateVisible] = useState(true);
   const species = findSpecies(route.params.speciesId);
 
   if (!species) {
@@ -40,17 +39,12 @@ export function SpeciesDetailScreen({ route }: ScreenProps<'SpeciesDetail'>): Re
   }
 
   return (
-    <Screen statusBarStyle="dark">
-      <View style={{ backgroundColor: palette.plateGradient[0] }}>
-        <StackHeader
-          title={isHeadingHidden ? species.name[nameLanguage] : undefined}
-          color={palette.onPlate}
-        />
-      </View>
+    <Screen statusBarStyle={isPlateVisible ? 'dark' : undefined}>
+      <SpeciesStackHeader name={species.name[nameLanguage]} isPlateVisible={isPlateVisible} />
       <ScreenScroll
         scrollEventThrottle={SCROLL_THROTTLE_MS}
         onScroll={({ nativeEvent }) =>
-          setIsHeadingHidden(nativeEvent.contentOffset.y > headingOffsetRef.current)
+          setIsPlateVisible(nativeEvent.contentOffset.y < headingOffsetRef.current)
         }
       >
         <SpeciesPlate species={species} />
@@ -60,10 +54,13 @@ export function SpeciesDetailScreen({ route }: ScreenProps<'SpeciesDetail'>): Re
             headingOffsetRef.current = nativeEvent.layout.y;
           }}
         />
+        <ProtectedLookAlikeNotice species={species} />
         {species.dangerNote && <DangerCard danger={species.dangers[0]} note={species.dangerNote[language]} />}
         <Card title={t('species.idNotes')}>
           <AppText>{species.idNotes[language]}</AppText>
         </Card>
+        <SpeciesRules species={species} />
+        <LookAlikes species={species} />
         <Card title={t('species.habitat')}>
           <AppText>{species.habitat[language]}</AppText>
           {species.maxDepthM !== null && (
@@ -72,8 +69,6 @@ export function SpeciesDetailScreen({ route }: ScreenProps<'SpeciesDetail'>): Re
             </AppText>
           )}
         </Card>
-        <SpeciesRules species={species} />
-        <LookAlikes species={species} />
       </ScreenScroll>
       <ScreenFooter>
         <Button

@@ -35,3 +35,7 @@ const SPECIES_BY_ID = new Map(SPECIES.map((species) => [species.id, species]));
 export function findSpecies(speciesId: string): Species | undefined {
   return SPECIES_BY_ID.get(speciesId);
 }
+
+export function listLookAlikes({ lookAlikeIds }: Species): Species[] {
+  return lookAlikeIds.flatMap((speciesId) => findSpecies(speciesId) ?? []);
+}

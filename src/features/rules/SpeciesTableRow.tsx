@@ -21,7 +21,11 @@ export function SpeciesTableRow({ species, notes, value }: SpeciesTableRowProps)
   const { nameLanguage } = useI18n();
   const openSpecies = useOpenSpecies();
   return (
-    <Touchable onPress={() => openSpecies(species)} style={styles.row}>
+    <Touchable
+      aria-label={[species.name[nameLanguage], value, ...notes].filter(Boolean).join(', ')}
+      onPress={() => openSpecies(species)}
+      style={styles.row}
+    >
       <SpeciesThumbnail speciesId={species.id} width={THUMBNAIL_WIDTH} />
       <View style={styles.text}>
         <AppText>{species.name[nameLanguage]}</AppText>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { findSpecies } from '../../data/species/speciesCatalog';
+import { listLookAlikes } from '../../data/species/speciesCatalog';
 import { useI18n } from '../../i18n/I18nContext';
 import type { Species } from '../../lib/species/species';
 import { Badge } from '../../ui/Badge';
@@ -16,7 +16,6 @@ export function LookAlikes({ species }: { species: Species }): ReactElement | nu
   const openSpecies = useOpenSpecies();
   if (!species.distinguishingMarks) return null;
 
-  const lookAlikes = species.lookAlikeIds.flatMap((id) => findSpecies(id) ?? []);
   return (
     <>
       <SectionTitle>{t('species.lookAlikes')}</SectionTitle>
@@ -28,7 +27,7 @@ export function LookAlikes({ species }: { species: Species }): ReactElement | nu
         >
           <Badge isSolid tone="accent" label={t('species.thisSpecies')} />
         </SpeciesRowLayout>
-        {lookAlikes.map((lookAlike) => (
+        {listLookAlikes(species).map((lookAlike) => (
           <SpeciesRow
             key={lookAlike.id}
             species={lookAlike}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PALETTES, type Tone } from '../../theme/palettes';
-import { usePalette } from '../../theme/ThemeContext';
+import type { Tone } from '../../theme/palettes';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon, type IconName } from '../../ui/Icon';
+import { usePlatePalette } from './usePlatePalette';
 
 interface PlateBannerProps {
   label: string;
@@ -14,9 +14,7 @@ interface PlateBannerProps {
 }
 
 export function PlateBanner({ label, icon, tone }: PlateBannerProps): ReactElement {
-  const palette = usePalette();
-  // The plate is light in every theme, and the dark theme's pale status colours are too weak on it.
-  const colors = (palette.name === 'dark' ? PALETTES.light : palette)[tone];
+  const colors = usePlatePalette()[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors.solid }]}>
       <Icon name={icon} color={colors.onSolid} />

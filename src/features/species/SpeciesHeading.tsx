@@ -15,10 +15,6 @@ interface SpeciesHeadingProps extends Pick<ViewProps, 'onLayout'> {
 export function SpeciesHeading({ species, onLayout }: SpeciesHeadingProps): ReactElement {
   const i18n = useI18n();
   const { name, nameCypriot, nameLatin } = species;
-  const otherNames = [
-    i18n.nameLanguage === 'en' ? name.el : name.en,
-    nameCypriot && i18n.t('species.cypriotName', { name: nameCypriot }),
-  ];
 
   return (
     <View style={styles.heading} onLayout={onLayout}>
@@ -26,7 +22,10 @@ export function SpeciesHeading({ species, onLayout }: SpeciesHeadingProps): Reac
         <AppText variant="title" role="heading">
           {name[i18n.nameLanguage]}
         </AppText>
-        <AppText isMuted>{otherNames.filter(Boolean).join(' · ')}</AppText>
+        <AppText isMuted>{i18n.nameLanguage === 'en' ? name.el : name.en}</AppText>
+        {nameCypriot !== null && (
+          <AppText isMuted>{i18n.t('species.cypriotName', { name: nameCypriot })}</AppText>
+        )}
         <AppText face="italic" isMuted>
           {nameLatin}
         </AppText>

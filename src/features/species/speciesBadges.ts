@@ -13,7 +13,9 @@ export type BadgeProps = ComponentProps<typeof Badge>;
 export function listTraitBadges(species: Species, { t }: Localizer): BadgeProps[] {
   const badges: BadgeProps[] = [];
   if (species.dailyBagLimit) {
-    badges.push({ label: t('species.badges.bagLimit', { count: species.dailyBagLimit.count }) });
+    const { count, scope } = species.dailyBagLimit;
+    const key = scope === 'boat' ? 'species.badges.boatBagLimit' : 'species.badges.bagLimit';
+    badges.push({ label: t(key, { count }) });
   }
   if (species.closedSeasons.length > 0) badges.push({ label: t('species.badges.seasonal') });
   if (species.hasRestrictedDays) badges.push({ label: t('species.badges.restrictedDays') });

@@ -1,12 +1,12 @@
 export const rules = {
   title: 'Κανόνες',
   keyFigures: {
-    limitLabel: 'Ημερήσιο όριο ανά άτομο',
+    limitLabel: 'Ατομικό όριο ημέρας',
     limit: '%{weightKg} kg',
     extraFish: { one: '+ %{count} ψάρι', other: '+ %{count} ψάρια' },
-    hours: 'Από την ανατολή ως τη δύση',
+    hours: 'Από ανατολή ως δύση',
     buoy: 'Έως %{distanceM} m από τη σημαδούρα',
-    licence: 'Ατομική άδεια, €%{feeEur} τον χρόνο',
+    licence: 'Ετήσια άδεια, €%{feeEur}',
   },
   disclaimer: {
     title: 'Ανεπίσημη περίληψη',

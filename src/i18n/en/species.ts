@@ -15,6 +15,7 @@ export const species = {
     invasive: 'Invasive',
     minimum: 'Min %{length}',
     bagLimit: '%{count} a day',
+    boatBagLimit: '%{count} per boat',
     closedSeason: 'Closed now',
     spearingUnconfirmed: 'Do not spear',
     restrictedDays: 'Restricted days',
@@ -46,6 +47,7 @@ export const species = {
   habitat: 'Where it lives',
   maxDepth: 'Recorded down to %{depth}',
   lookAlikes: 'Tell it from its look-alikes',
+  protectedLookAlike: 'A protected species looks similar',
   thisSpecies: 'This one',
   logCatch: 'Log a catch',
   rules: {
