@@ -5,7 +5,7 @@ import type { Localizer } from './localizer';
 
 export interface GpsCheckText {
   headline: string;
-  detail: string;
+  detail?: string;
 }
 
 export function describeRelativePosition(
@@ -31,7 +31,7 @@ export function describeGpsCheck(check: GpsCheck, localizer: Localizer): GpsChec
 
   switch (check.state) {
     case 'no_access':
-      return { headline: t('gps.noAccess'), detail: t(`gps.accessHint.${check.access}`) };
+      return { headline: t('gps.noAccess') };
     case 'no_fix':
       return { headline: t('gps.noFix'), detail: t('gps.noFixHint') };
     case 'uncertain': {

@@ -36,7 +36,6 @@ export function getGpsCheckData(): GpsCheckData {
   gpsCheckData ??= {
     coast: getCoastIndex(),
     zones: getZoneIndex(),
-    maxZoneUncertaintyM: Math.max(...ZONES.map(({ uncertaintyM }) => uncertaintyM)),
     coveredIntervals: COVERED_COAST.map((stretch) => toCoastInterval(getCoastIndex(), stretch)),
     beaches: createSpatialIndex(BATHING_BEACHES, (beach) => [beach]),
     bathingSeason: BATHING_SEASON,

@@ -47,7 +47,7 @@ export function RunningTrip({ trip, isForOtherSpot }: RunningTripProps): ReactEl
       <TripHero
         trip={trip}
         timeLabel={t('trip.dueBack')}
-        accessory={<Badge tone="accent" icon="diving-scuba-flag" label={t('trip.running')} />}
+        accessory={<Badge tone="accent" icon="diving-snorkel" label={t('trip.running')} />}
       />
       {/* Not in the footer, where a double tap on "Start trip" would land. */}
       <Button icon="flag-checkered" label={t('trip.end')} onPress={handleEndPress} />

@@ -42,7 +42,7 @@ export function TripBar(): ReactElement | null {
       onPress={() => navigation.navigate('Trip', { spotId: trip.spotId })}
       style={[styles.bar, { backgroundColor: solid }]}
     >
-      <Icon name={needsAttention ? 'alert-outline' : 'diving-scuba-flag'} color={onSolid} />
+      <Icon name={needsAttention ? 'alert-outline' : 'diving-snorkel'} color={onSolid} />
       <View style={styles.text}>
         <AppText
           variant="caption"

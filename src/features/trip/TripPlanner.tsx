@@ -52,7 +52,7 @@ export function TripPlanner({ spot }: { spot: Spot }): ReactElement {
       </ScreenScroll>
       <ScreenFooter>
         <Button
-          icon="diving-scuba-flag"
+          icon="diving-snorkel"
           label={t('trip.start')}
           disabled={tripWindow.isTomorrow}
           isBusy={isStarting}

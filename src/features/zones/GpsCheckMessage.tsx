@@ -35,7 +35,7 @@ export function GpsCheckMessage({ check, color }: { check: GpsCheck; color: stri
   const localizer = useI18n();
   const { t } = localizer;
   const [selectedZone, setSelectedZone] = useState<Zone | null>(null);
-  const { headline, detail } = describeGpsCheck(check, localizer);
+  const { headline, detail = '' } = describeGpsCheck(check, localizer);
   const label = `${t('gps.label')}: ${headline}. ${detail}`;
 
   const content = (
@@ -45,9 +45,11 @@ export function GpsCheckMessage({ check, color }: { check: GpsCheck; color: stri
         <AppText variant="label" aria-live="polite" color={color} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {headline}
         </AppText>
-        <AppText variant="caption" color={color} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-          {detail}
-        </AppText>
+        {detail !== '' && (
+          <AppText variant="caption" color={color} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {detail}
+          </AppText>
+        )}
       </View>
     </>
   );

@@ -33,7 +33,7 @@ function NearbyZoneRow({ zone, distanceM, bearingDeg }: ZoneProximity): ReactEle
   return (
     <ListRow
       title={zone.name[nameLanguage]}
-      subtitle={`${position} · ${restriction}`}
+      subtitle={`${position}\n${restriction}`}
       icon={ZONE_TYPE_ICONS[zone.type]}
       tone={ZONE_STATUS_APPEARANCE[status].tone}
       onPress={() => navigation.popTo('Tabs', { screen: 'Map', params: { zoneId: zone.id } })}

@@ -3,7 +3,7 @@ export const gps = {
   relativePosition: '%{distance} %{direction}',
   showZone: 'Δείχνει τον κανόνα της ζώνης',
   dismiss: 'Απόκρυψη προειδοποίησης',
-  noAccess: 'Ενεργοποιήστε την τοποθεσία για έλεγχο GPS',
+  noAccess: 'Ο έλεγχος GPS θέλει την τοποθεσία σας',
   accessHint: {
     undetermined: 'Η θέση σας δεν φεύγει ποτέ από το τηλέφωνο.',
     denied: 'Επιτρέψτε την τοποθεσία για το Bounatsa στις ρυθμίσεις.',
@@ -13,8 +13,8 @@ export const gps = {
   accessAction: {
     undetermined: 'Άδεια τοποθεσίας',
     denied: 'Άνοιγμα ρυθμίσεων',
-    services_off: 'Άνοιγμα ρυθμίσεων',
-    approximate: 'Άδεια ακριβούς τοποθεσίας',
+    services_off: 'Ενεργοποίηση τοποθεσίας',
+    approximate: 'Ακριβής τοποθεσία',
   },
   noFix: 'Εντοπισμός της θέσης σας',
   noFixHint: 'Λειτουργεί καλύτερα σε ανοιχτό χώρο.',

@@ -17,7 +17,7 @@ export const ownSpots = {
   readFailed: { title: 'Τα σημεία σας δεν διαβάστηκαν', body: 'Παραμένουν ανέπαφα στο τηλέφωνό σας.' },
   limit: { title: 'Φτάσατε το όριο των %{maxCount} σημείων', body: 'Διαγράψτε ένα για να προσθέσετε άλλο.' },
   name: 'Όνομα',
-  namePlaceholder: 'Η ξέρα του ορφού',
+  namePlaceholder: 'Π.χ. η ξέρα του ορφού',
   coordinates: 'Συντεταγμένες',
   coordinatesHint: 'Π.χ. 34,9918 34,0772 ή 34 59,51 Β 34 04,63 Α',
   useMyPosition: 'Χρήση της θέσης μου',

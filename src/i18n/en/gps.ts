@@ -13,7 +13,7 @@ export const gps = {
   accessAction: {
     undetermined: 'Allow location',
     denied: 'Open settings',
-    services_off: 'Open settings',
+    services_off: 'Turn on location',
     approximate: 'Allow precise location',
   },
   noFix: 'Finding your position',

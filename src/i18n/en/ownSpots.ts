@@ -8,7 +8,7 @@ export const ownSpots = {
   saved: 'Saved %{name}',
   deleted: 'Deleted %{name}. Its catches stay in your log.',
   count: '%{spotCount} of %{maxCount}',
-  privacy: 'The exact position stays on this phone. Forecasts are asked for a point rounded to about 2 km.',
+  privacy: 'The exact position stays on this phone. The forecast uses a point rounded to about 2 km.',
   empty: {
     title: 'No spots of your own yet',
     body: 'Add your reef to get its forecast, score and legal hours. You can also press and hold on the map.',
@@ -16,7 +16,7 @@ export const ownSpots = {
   readFailed: { title: "Your spots couldn't be read", body: "They're still on your phone, untouched." },
   limit: { title: 'You have %{maxCount} spots, the most that fit', body: 'Delete one to add another.' },
   name: 'Name',
-  namePlaceholder: 'Grouper ledge',
+  namePlaceholder: 'For example, Grouper ledge',
   coordinates: 'Coordinates',
   coordinatesHint: 'Such as 34.9918, 34.0772 or 34 59.51 N 34 04.63 E',
   useMyPosition: 'Use my position',

@@ -38,7 +38,7 @@ export const trip = {
     closingReminderHint: '%{minutes} minutes before legal hours end',
     dueBackReminderHint: "When you're due back. The app never calls for help by itself.",
     gpsCheck: 'GPS check with the screen locked',
-    gpsCheckHint: 'Warns you in a closed zone. Leave the app open and the phone above water.',
+    gpsCheckHint: 'Warns you in a closed zone. Keep the app running and the phone above water.',
     automaticEnd: 'Ends by itself at %{time}',
     automaticEndHint: 'Location stops with it.',
   },

@@ -12,11 +12,11 @@ import { getDayStartMs } from '../time/cyprusTime';
 import { isInSeason, type Season } from '../time/season';
 import { toRelativePosition, type GpsCheck, type UncertaintyCause } from './gpsCheck';
 import { isZoneInForce } from './zone';
-import { findContainingZones, findZonesWithin, type ZoneIndex } from './zoneIndex';
+import { findContainingZones, type ZoneIndex } from './zoneIndex';
+import { findZoneWarnings } from './zoneWarnings';
 
 const MAX_ACCURACY_M = 100;
 const MAX_FIX_AGE_MS = millisecondsInMinute;
-const NEAR_ZONE_DISTANCE_M = 300;
 const NEAR_BEACH_DISTANCE_M = 300;
 const INLAND_DISTANCE_M = 1000;
 /** A fix this far landward of the bundled coastline can be in the water: its 95th percentile error is 36 m. */
@@ -31,7 +31,6 @@ export interface GpsCheckInput {
 export interface GpsCheckData {
   coast: CoastIndex;
   zones: ZoneIndex;
-  maxZoneUncertaintyM: number;
   /** The parts of the coast for which the zone list is complete. */
   coveredIntervals: readonly CoastInterval[];
   beaches: SpatialIndex<Coordinates>;
@@ -84,28 +83,16 @@ function evaluateReliableFix(
     return { state: 'outside_hours', opensAtMs, isAshore: location.inlandM > COASTLINE_ERROR_M };
   }
 
-  const accuracyM = fix.accuracyM ?? MAX_ACCURACY_M;
-  const getWarningDistanceM = (uncertaintyM: number): number =>
-    Math.max(NEAR_ZONE_DISTANCE_M, uncertaintyM + accuracyM);
-  const nearbyZones = findZonesWithin(data.zones, fix, getWarningDistanceM(data.maxZoneUncertaintyM)).filter(
-    ({ zone }) => isZoneInForce(zone, nowMs),
-  );
-  const nearClosed = nearbyZones.find(
-    ({ zone, distanceM }) =>
-      zone.restriction === 'closed' && distanceM <= getWarningDistanceM(zone.uncertaintyM),
-  );
-  if (nearClosed) {
-    const { zone, distanceM, bearingDeg } = nearClosed;
+  const warnings = findZoneWarnings(data.zones, fix, nowMs, fix.accuracyM ?? MAX_ACCURACY_M);
+  if (warnings.closed) {
+    const { zone, distanceM, bearingDeg } = warnings.closed;
     return { state: 'near_zone', zone, ...toRelativePosition(distanceM, bearingDeg) };
   }
 
   const legalHours = computeLegalHours(fix, nowMs, data.rules);
   if (location.inlandM > INLAND_DISTANCE_M) return { state: 'inland', ...legalHours };
 
-  const nearCaution = nearbyZones.find(
-    ({ zone, distanceM }) => zone.restriction === 'caution' && distanceM <= zone.uncertaintyM,
-  );
-  if (nearCaution) return { state: 'caution_zone', zone: nearCaution.zone };
+  if (warnings.caution) return { state: 'caution_zone', zone: warnings.caution.zone };
 
   if (!isCoastCovered(data, location)) return { state: 'no_zone_data' };
 

@@ -9,7 +9,10 @@ import type { Zone } from './zone';
 /** Generated outlines are rounded to about a metre, which can leave a sliver between a zone and the shore. */
 const OUTLINE_ROUNDING_M = 2;
 
-export type ZoneIndex = SpatialIndex<{ zone: Zone; outline: readonly Segment[] }>;
+export interface ZoneIndex {
+  spatialIndex: SpatialIndex<{ zone: Zone; outline: readonly Segment[] }>;
+  maxUncertaintyM: number;
+}
 
 export interface ZoneProximity {
   zone: Zone;
@@ -24,7 +27,10 @@ export function createZoneIndex(zones: readonly Zone[]): ZoneIndex {
     zone,
     outline: zone.polygon.coordinates.flat().flatMap(toSegments),
   }));
-  return createSpatialIndex(entries, ({ outline }) => outline.map(({ start }) => start));
+  return {
+    spatialIndex: createSpatialIndex(entries, ({ outline }) => outline.map(({ start }) => start)),
+    maxUncertaintyM: Math.max(...zones.map(({ uncertaintyM }) => uncertaintyM)),
+  };
 }
 
 /** Nearest first. Among overlapping zones, closed before caution, then the more certain outline. */
@@ -39,7 +45,7 @@ function compareProximities(first: ZoneProximity, second: ZoneProximity): number
 
 /** Includes zones that are out of season. */
 export function findZonesWithin(index: ZoneIndex, position: Coordinates, radiusM: number): ZoneProximity[] {
-  return index
+  return index.spatialIndex
     .findWithin(position, radiusM + OUTLINE_ROUNDING_M)
     .map(({ zone, outline }) => {
       const { point, distanceM } = findClosestPoint(outline, position);
