@@ -6,7 +6,7 @@ import { AlertsSetting } from '../features/settings/AlertsSetting';
 import { ChoiceSetting } from '../features/settings/ChoiceSetting';
 import { useOpenSystemSettings } from '../hooks/useOpenSystemSettings';
 import { useI18n } from '../i18n/I18nContext';
-import type { LocalizedText } from '../lib/text/localizedText';
+import { LANGUAGE_NAMES } from '../i18n/languageNames';
 import { SPACING } from '../theme/tokens';
 import { Card } from '../ui/Card';
 import { ListCard } from '../ui/ListCard';
@@ -15,8 +15,6 @@ import { Screen } from '../ui/Screen';
 import { ScreenScroll } from '../ui/ScreenScroll';
 import { StackHeader } from '../ui/StackHeader';
 
-/** Not translated, so that a user can find their language from the other one. */
-const LANGUAGE_ENDONYMS: LocalizedText = { en: 'English', el: 'Ελληνικά' };
 const EXAMPLE = { weightGrams: 2500, lengthMm: 450, temperatureC: 24, windSpeedKmh: 20 };
 const [EXAMPLE_PLACE] = PLACES;
 
@@ -53,7 +51,7 @@ export function SettingsScreen(): ReactElement {
           <ChoiceSetting
             name="language"
             label={t('settings.language')}
-            getOptionLabel={(value) => (value === 'system' ? t('settings.system') : LANGUAGE_ENDONYMS[value])}
+            getOptionLabel={(value) => (value === 'system' ? t('settings.system') : LANGUAGE_NAMES[value])}
           />
           <ChoiceSetting
             name="nameLanguage"

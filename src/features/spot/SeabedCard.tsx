@@ -1,4 +1,3 @@
-import { scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX } from 'd3-shape';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -26,8 +25,8 @@ export const SeabedCard = memo(function SeabedCard({ spot }: { spot: Spot }): Re
   const { t, formatDepth, formatDistance } = useI18n();
   const palette = usePalette();
   const { width, onLayout } = useLayoutWidth();
-  const toX = scaleLinear([0, MAX_DISTANCE_M], [0, width]);
-  const toY = scaleLinear([0, MAX_DEPTH_M], [0, PLOT_HEIGHT]);
+  const toX = (distanceM: number): number => (distanceM / MAX_DISTANCE_M) * width;
+  const toY = (depthM: number): number => (depthM / MAX_DEPTH_M) * PLOT_HEIGHT;
 
   const { distancesM } = interpolateShelfProfile(SHELF_PROFILES, spot);
   const contours = CONTOUR_DEPTHS_M.map((depthM, index) => ({ depthM, distanceM: distancesM[index] }));

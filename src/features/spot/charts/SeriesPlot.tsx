@@ -10,8 +10,6 @@ import { VALUE_AXIS_WIDTH, type HourAxis } from './hourAxis';
 import type { SeriesDefinition, SeriesField } from './seriesDefinitions';
 import { PLOT_BASELINE_Y, PLOT_HEIGHT, PLOT_TOP_Y, type ValueScale } from './valueScale';
 
-const TICK_COUNT = 2;
-
 interface SeriesPlotProps {
   series: SeriesDefinition;
   outlook: DayOutlook;
@@ -53,11 +51,11 @@ export const SeriesPlot = memo(function SeriesPlot({
         <Path d={buildBandPath(VALUE_AXIS_WIDTH, axis.getTimeX(legalHours.opensAtMs))} />
         <Path d={buildBandPath(axis.getTimeX(legalHours.closesAtMs), axis.width)} />
       </G>
-      {scale.displayScale.ticks(TICK_COUNT).map((tick) => (
-        <G key={tick}>
-          <Path d={buildRulePath(scale.displayScale(tick))} stroke={palette.border} />
-          <ChartLabel x={VALUE_AXIS_WIDTH - 5} y={scale.displayScale(tick) + 4} textAnchor="end">
-            {tick}
+      {scale.ticks.map((tick) => (
+        <G key={tick.value}>
+          <Path d={buildRulePath(tick.y)} stroke={palette.border} />
+          <ChartLabel x={VALUE_AXIS_WIDTH - 5} y={tick.y + 4} textAnchor="end">
+            {tick.value}
           </ChartLabel>
         </G>
       ))}

@@ -1,5 +1,4 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { scaleLinear } from 'd3-scale';
 
 import type { DayOutlook } from '../../../lib/conditions/dayOutlook';
 
@@ -17,12 +16,11 @@ export interface HourAxis {
 
 export function createHourAxis({ dayStartMs, hours }: DayOutlook, width: number): HourAxis {
   const columnWidth = Math.max(0, width - VALUE_AXIS_WIDTH) / hours.length;
-  const toX = scaleLinear([0, 1], [VALUE_AXIS_WIDTH, VALUE_AXIS_WIDTH + columnWidth]);
   return {
     width,
     columnWidth,
-    getTimeX: (timeMs) => toX((timeMs - dayStartMs) / millisecondsInHour),
-    getColumnCenterX: (hourIndex) => toX(hourIndex + 0.5),
-    findHourIndex: (x) => Math.floor(toX.invert(x)),
+    getTimeX: (timeMs) => VALUE_AXIS_WIDTH + ((timeMs - dayStartMs) / millisecondsInHour) * columnWidth,
+    getColumnCenterX: (hourIndex) => VALUE_AXIS_WIDTH + (hourIndex + 0.5) * columnWidth,
+    findHourIndex: (x) => Math.floor((x - VALUE_AXIS_WIDTH) / columnWidth),
   };
 }

@@ -1,5 +1,3 @@
-import { scaleLinear, type ScaleLinear } from 'd3-scale';
-
 import type { Localizer } from '../../../i18n/localizer';
 import type { ForecastHour } from '../../../lib/conditions/forecastHour';
 import type { SeriesDefinition } from './seriesDefinitions';
@@ -8,9 +6,12 @@ export const PLOT_HEIGHT = 68;
 export const PLOT_TOP_Y = 6;
 export const PLOT_BASELINE_Y = PLOT_HEIGHT - 6;
 
+const TICK_STEPS = [1, 2, 5, 10, 20, 50];
+const MAX_TICK_INTERVAL_COUNT = 3;
+
 export interface ValueScale {
-  /** From the user's unit to y. */
-  displayScale: ScaleLinear<number, number>;
+  /** Round values in the user's unit. */
+  ticks: { value: number; y: number }[];
   /** From the stored metric value to y. */
   getValueY(value: number): number;
 }
@@ -24,7 +25,20 @@ export function createValueScale(
     hour[series.field] ?? 0,
     hour[series.secondaryField ?? series.field] ?? 0,
   ]);
-  const maxQuantity = series.convertValue(Math.max(series.scaleMax, ...values), localizer);
-  const displayScale = scaleLinear([0, maxQuantity.value], [PLOT_BASELINE_Y, PLOT_TOP_Y]);
-  return { displayScale, getValueY: (value) => displayScale(series.convertValue(value, localizer).value) };
+  const maxValue = series.convertValue(Math.max(series.scaleMax, ...values), localizer).value;
+  const tickStep =
+    TICK_STEPS.find((step) => maxValue / step <= MAX_TICK_INTERVAL_COUNT) ?? Math.floor(maxValue);
+  const tickValues = Array.from(
+    { length: Math.floor(maxValue / tickStep) + 1 },
+    (_, index) => index * tickStep,
+  );
+
+  function toY(displayValue: number): number {
+    return PLOT_BASELINE_Y - (displayValue / maxValue) * (PLOT_BASELINE_Y - PLOT_TOP_Y);
+  }
+
+  return {
+    ticks: tickValues.map((value) => ({ value, y: toY(value) })),
+    getValueY: (value) => toY(series.convertValue(value, localizer).value),
+  };
 }
