@@ -3,17 +3,15 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { CatchLogLoader } from '../features/catches/CatchLogLoader';
 import { InspectionCard } from '../features/inspection/InspectionCard';
 import { I18nContext, useI18n } from '../i18n/I18nContext';
+import { LANGUAGE_NAMES } from '../i18n/languageNames';
 import { createLocalizer } from '../i18n/localizer';
+import { LANGUAGES } from '../lib/text/localizedText';
 import { Screen } from '../ui/Screen';
 import { ScreenScroll } from '../ui/ScreenScroll';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { StackHeader } from '../ui/StackHeader';
 
-/** Each language is named in itself, for a reader who may not know the other. */
-const LANGUAGE_OPTIONS = [
-  { value: 'el', label: 'Ελληνικά' },
-  { value: 'en', label: 'English' },
-] as const;
+const LANGUAGE_OPTIONS = LANGUAGES.map((language) => ({ value: language, label: LANGUAGE_NAMES[language] }));
 
 export function InspectionScreen(): ReactElement {
   const { t, language: appLanguage, windUnit } = useI18n();

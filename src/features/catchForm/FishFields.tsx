@@ -48,7 +48,7 @@ export function FishFields({ draft }: { draft: CatchInput }): ReactElement {
           nextName="weightText"
           label={t(`catchForm.length.${species?.lengthMeasure ?? 'total'}`)}
           hint={
-            minSizeMm !== null && lengthMm === 0
+            minSizeMm !== null
               ? t('species.verdicts.minimumSize', { length: formatMinimumLength(minSizeMm) })
               : undefined
           }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useI18n } from '../../i18n/I18nContext';
-import { MAX_NOTE_LENGTH } from '../../lib/catches/catch';
+import { countCodePoints, MAX_NOTE_LENGTH } from '../../lib/catches/catch';
 import type { CatchFormValues } from '../../lib/catches/catchForm';
 import { TextField } from '../../ui/TextField';
 
@@ -15,7 +15,7 @@ export function NoteField({ onFocusChange }: { onFocusChange: (isFocused: boolea
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController<CatchFormValues, 'note'>({ name: 'note' });
-  const { length } = value.trim();
+  const length = countCodePoints(value.trim());
 
   return (
     <TextField

@@ -36,8 +36,14 @@ export function SavedCatch({ record, onAddAnother }: SavedCatchProps): ReactElem
   const { haptics } = useServices();
   const navigation = useAppNavigation();
   const log = useStore(useStores().catchLog);
-  const { warnings, isAllClear } = assessCatch(record, findSpecies(record.speciesId), log, RULE_PARAMS);
+  const { warnings, isWithinLimit, isAllClear } = assessCatch(
+    record,
+    findSpecies(record.speciesId),
+    log,
+    RULE_PARAMS,
+  );
   const [areButtonsDisabled, setAreButtonsDisabled] = useState(true);
+  const tracker = <LimitTracker timeMs={record.caughtAtMs} />;
 
   useEffect(() => {
     haptics.play(isAllClear ? 'success' : 'error');
@@ -61,8 +67,9 @@ export function SavedCatch({ record, onAddAnother }: SavedCatchProps): ReactElem
             >{`${i18n.formatFishLength(record.lengthMm)} · ${formatCatchWeight(record, i18n)}`}</AppText>
           </View>
         </View>
+        {!isWithinLimit && tracker}
         <CatchFindings record={record} warnings={warnings} />
-        <LimitTracker timeMs={record.caughtAtMs} />
+        {isWithinLimit && tracker}
       </ScreenScroll>
       <ScreenFooter>
         <ColumnRow>

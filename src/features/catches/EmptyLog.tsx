@@ -28,18 +28,21 @@ export function EmptyLog(): ReactElement {
   );
 
   return (
-    <EmptyState illustration={illustration} title={t('log.empty.title')} body={t('log.empty.body')}>
-      <Button
-        isCompact
-        variant="text"
-        label={t('log.empty.restore')}
-        onPress={() => navigation.navigate('Backup')}
-      />
-    </EmptyState>
+    <View style={styles.container}>
+      <EmptyState illustration={illustration} title={t('log.empty.title')} body={t('log.empty.body')}>
+        <Button
+          isCompact
+          variant="text"
+          label={t('log.empty.restore')}
+          onPress={() => navigation.navigate('Backup')}
+        />
+      </EmptyState>
+    </View>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
+  container: { alignSelf: 'center', width: '100%', maxWidth: 304 },
   plates: { width: 272, alignItems: 'center', paddingTop: SPACING.xxl },
   plate: {
     padding: SPACING.xs,

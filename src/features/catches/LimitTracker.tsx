@@ -70,7 +70,7 @@ export function LimitTracker({ timeMs }: { timeMs?: number }): ReactElement {
         <View style={styles.row}>
           <AppText variant="caption" face="semibold">
             {catchCount === 0
-              ? t('log.limit.noFish')
+              ? t(status === 'unknown' ? 'log.limit.noReadableFish' : 'log.limit.noFish')
               : t('log.limit.total', {
                   fish: t('log.fishCount', { count: catchCount }),
                   weight: formatWeight(totalGrams),

@@ -5,7 +5,7 @@ export const inspection = {
   licence: {
     title: 'Άδεια ψαροντούφεκου',
     missing: 'Δεν έχει καταχωριστεί αριθμός',
-    validUntil: 'Ισχύει έως %{date}',
+    validUntil: 'Λήξη: %{date}',
     expired: 'Έληξε: %{date}',
     add: 'Προσθήκη στοιχείων άδειας',
     edit: 'Αλλαγή στοιχείων άδειας',
@@ -13,7 +13,7 @@ export const inspection = {
     privacy: 'Προαιρετικό. Φυλάσσεται σε αυτό το τηλέφωνο.',
     expiry: 'Ημερομηνία λήξης',
     noExpiry: 'Δεν έχει οριστεί',
-    clearExpiry: 'Αφαίρεση ημερομηνίας λήξης',
+    clearExpiry: 'Αφαίρεση ημερομηνίας',
   },
   catches: 'Αλιεύματα, %{date}',
   noCatches: 'Δεν καταγράφηκε ψάρι σήμερα',

@@ -40,8 +40,8 @@ export const catchForm = {
   },
   findings: {
     ok: 'The minimum is %{minimum}.',
-    undersize: 'The minimum is %{minimum}. Keeping it is illegal, so your log flags it.',
-    protected: 'Release it at once. Taking this species is illegal, so your log flags it.',
+    undersize: 'The minimum is %{minimum}. Do not keep it. Your log will flag it.',
+    protected: 'Release it at once. This species may not be taken. Your log will flag it.',
     no_minimum: 'None is listed for this species.',
     closed_season: 'This species may not be taken on that date.',
     bag_limit: 'Only %{count} of this species may be taken in 24 hours.',

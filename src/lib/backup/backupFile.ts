@@ -27,7 +27,7 @@ const userDataSchema = z.object({
 });
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
-const backupSchema = z.object({ createdAt: z.iso.datetime(), data: userDataSchema });
+const backupSchema = z.object({ createdAt: z.iso.datetime({ offset: true }), data: userDataSchema });
 
 /** Everything that the user owns. */
 export type UserData = z.infer<typeof userDataSchema>;

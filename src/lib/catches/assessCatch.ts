@@ -8,6 +8,7 @@ import { computeDailyLimit, type DailyLimit } from './dailyLimit';
 export interface CatchAssessment {
   warnings: CatchWarning[];
   limit: DailyLimit;
+  isWithinLimit: boolean;
   /** Every check has a known result, and none of them fails. */
   isAllClear: boolean;
 }
@@ -24,5 +25,10 @@ export function assessCatch(
   const isWithinLimit = [limit.day, limit.last24Hours].every(
     ({ status }) => status === 'within' || status === 'reached',
   );
-  return { warnings, limit, isAllClear: isWithinLimit && warnings.length === 0 && !isProhibited(record) };
+  return {
+    warnings,
+    limit,
+    isWithinLimit,
+    isAllClear: isWithinLimit && warnings.length === 0 && !isProhibited(record),
+  };
 }
