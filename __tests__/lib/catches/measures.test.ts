@@ -1,0 +1,73 @@
+import fc from 'fast-check';
+
+import {
+  getTypedRange,
+  LENGTH_MEASURE,
+  parseMeasure,
+  WEIGHT_MEASURE,
+} from '../../../src/lib/catches/measures';
+import { convertMinimumLength } from '../../../src/lib/units/quantity';
+
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 1000 };
+const measureArbitrary = fc.constantFrom(LENGTH_MEASURE, WEIGHT_MEASURE);
+const unitsArbitrary = fc.constantFrom('metric', 'imperial');
+
+describe('parseMeasure', () => {
+  it.each([
+    ['1', { value: 10 }],
+    ['300', { value: 3000 }],
+    ['19,99', { value: 199 }],
+    ['0.99', { error: 'out_of_range' }],
+    ['300.01', { error: 'out_of_range' }],
+    ['1,2,3', { error: 'not_a_number' }],
+    [' ', { error: 'missing' }],
+  ])('parses %j cm as %j', (text, expectedResult) => {
+    expect(parseMeasure(LENGTH_MEASURE, text, 'metric')).toEqual(expectedResult);
+  });
+
+  it('converts pounds to grams', () => {
+    expect(parseMeasure(WEIGHT_MEASURE, '2,5', 'imperial')).toEqual({ value: 1134 });
+  });
+
+  it('never parses a displayed minimum as less than the minimum', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 10, max: 2990 }), unitsArbitrary, (minSizeMm, units) => {
+        const text = String(convertMinimumLength(minSizeMm, units).value);
+        expect(parseMeasure(LENGTH_MEASURE, text, units).value).toBeGreaterThanOrEqual(minSizeMm);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it('keeps any stored value whose displayed text is unchanged', () => {
+    fc.assert(
+      fc.property(
+        measureArbitrary,
+        fc.integer({ min: 10, max: 3000 }),
+        unitsArbitrary,
+        (measure, value, units) => {
+          expect(parseMeasure(measure, String(measure.convert(value, units).value), units, value)).toEqual({
+            value,
+          });
+        },
+      ),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it('returns an error or a storable integer for any keypad input', () => {
+    const textArbitrary = fc.string({ unit: fc.constantFrom(...'0123456789., '), maxLength: 5 });
+    fc.assert(
+      fc.property(measureArbitrary, textArbitrary, unitsArbitrary, (measure, text, units) => {
+        const { value, error } = parseMeasure(measure, text, units);
+        const { min, max } = measure.range;
+        expect(error !== undefined || (Number.isInteger(value) && value >= min && value <= max)).toBe(true);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+});
+
+it('states the imperial weight range with ends that are accepted', () => {
+  expect(getTypedRange(WEIGHT_MEASURE, 'imperial')).toEqual({ min: 0.03, max: 220.46 });
+});
