@@ -1,10 +1,13 @@
 import {
   area,
   bbox,
+  bboxClip,
   buffer,
   circle,
   difference,
   featureCollection,
+  flatten,
+  multiPolygon,
   intersect,
   point,
   simplify,
@@ -13,7 +16,7 @@ import {
   truncate,
   voronoi,
 } from '@turf/turf';
-import type { FeatureCollection, MultiPolygon, Polygon } from 'geojson';
+import type { BBox, Feature, FeatureCollection, MultiPolygon, Polygon } from 'geojson';
 
 import type { Spot } from '../../src/lib/spots/spot';
 
@@ -23,6 +26,14 @@ const MAX_SPOT_DISTANCE_KM = 18;
 const CIRCLE_STEP_COUNT = 128;
 /** About 100 m. Finer detail does not change an edge that lies kilometres offshore. */
 const SHORE_TOLERANCE_DEG = 0.001;
+
+/** Clipping first makes the exact intersection many times faster. */
+function clipToBounds(band: Feature<Polygon | MultiPolygon>, bounds: BBox): Feature<MultiPolygon> {
+  const polygons = flatten(band).features.map(
+    (part) => (bboxClip(part, bounds).geometry as Polygon).coordinates,
+  );
+  return multiPolygon(polygons.filter((rings) => rings.length > 0));
+}
 
 /** Splits the coastal waters into one gapless cell per spot: the sea that is nearest to that spot. */
 export function buildWaveBand(
@@ -44,9 +55,16 @@ export function buildWaveBand(
     const range = circle([lon, lat], MAX_SPOT_DISTANCE_KM, { steps: CIRCLE_STEP_COUNT });
     const cell =
       voronoiCells[index] &&
-      intersect(featureCollection([toWgs84(voronoiCells[index]), range, band]), {
-        properties: { spotId: id },
-      });
+      intersect(
+        featureCollection<Polygon | MultiPolygon>([
+          toWgs84(voronoiCells[index]),
+          range,
+          clipToBounds(band, bbox(range)),
+        ]),
+        {
+          properties: { spotId: id },
+        },
+      );
     return cell ? [truncate(cell, { precision: 5 })] : [];
   });
   return featureCollection(cells);

@@ -12,8 +12,8 @@ import { computeShoreDistancesM } from './shoreDistances';
 
 /** About 100 m, the distance to the 10 m contour on the steepest profile. */
 const CELL_SIZE_DEG = 0.001;
-/** Cells this many times further out than the widest shelf are not interpolated. */
-const OPEN_SEA_FACTOR = 1.3;
+/** Cells this far beyond the widest shelf are not interpolated. It exceeds the largest blur radius. */
+const OPEN_SEA_MARGIN_M = 2000;
 const OPEN_SEA_ELEVATION_M = -1000;
 /** The blur radius grows by one cell with each such distance from the shore. */
 const DISTANCE_PER_BLUR_CELL_M = 450;
@@ -48,7 +48,7 @@ export function interpolateDepthGrid(
   coastline: FeatureCollection<Polygon>,
   profiles: readonly MeasuredShelfProfile[],
 ): DepthGrid {
-  const maxDistanceM = OPEN_SEA_FACTOR * Math.max(...profiles.flatMap(({ distancesM }) => distancesM));
+  const maxDistanceM = OPEN_SEA_MARGIN_M + Math.max(...profiles.flatMap(({ distancesM }) => distancesM));
   const layout = createGridLayout(coastline, maxDistanceM);
   const shoreDistancesM = computeShoreDistancesM(coastline, layout, maxDistanceM);
 

@@ -99,8 +99,8 @@ export function buildPlaceLabelLayers(palette: MapPalette, language: Language): 
         'text-size': textSize * palette.textSizeFactor,
         'text-letter-spacing': kind === 'town' ? 0 : 0.06,
         'text-max-width': 7,
-        // A label that a pin covers moves aside before it is dropped.
-        'text-variable-anchor': ['center', 'bottom', 'left', 'right', 'top'],
+        // A label that a pin covers moves up or down before it is dropped.
+        'text-variable-anchor': ['center', 'bottom', 'top'],
         'text-radial-offset': 1.5,
       },
       paint: {

@@ -49,7 +49,7 @@ export function MapScreen({ route }: { route: Partial<ScreenProps<'Map'>['route'
         </View>
         <SosButton style={FLOATING_SHADOW} />
       </View>
-      <View style={styles.footer}>
+      <View aria-hidden={selection !== null} style={styles.footer}>
         <View style={styles.controls}>
           <View style={styles.information}>
             <ForecastStatusBadges pins={pins} />
@@ -85,7 +85,15 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   banner: { flex: 1 },
-  footer: { marginTop: 'auto', gap: SPACING.sm, padding: SPACING.sm, pointerEvents: 'box-none' },
+  footer: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
   controls: { pointerEvents: 'box-none' },
   information: {
     position: 'absolute',

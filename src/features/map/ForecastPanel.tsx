@@ -65,7 +65,6 @@ export function ForecastPanel({
               label={t(`map.layers.${layer}`)}
               isSelected={visibility[layer]}
               onPress={() => onVisibilityChange({ ...visibility, [layer]: !visibility[layer] })}
-              style={styles.chip}
             />
           ))}
         </View>
@@ -82,6 +81,8 @@ const useStyles = createStylesHook((palette) => ({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
     borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: palette.border,
     backgroundColor: palette.surface,
   },
   waveScale: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
@@ -89,10 +90,10 @@ const useStyles = createStylesHook((palette) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    paddingHorizontal: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
   },
-  time: { justifyContent: 'center', paddingLeft: SPACING.xs },
+  time: { justifyContent: 'center' },
   clockTime: { fontVariant: ['tabular-nums'] },
   row: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
-  chip: { paddingHorizontal: SPACING.md, minWidth: 64 },
 }));

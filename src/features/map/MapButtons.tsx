@@ -67,6 +67,14 @@ export function MapButtons({ camera, onOpenLegend, onMarkPoint }: MapButtonsProp
 
 const useStyles = createStylesHook((palette) => ({
   buttons: { alignItems: 'flex-end', gap: SPACING.sm, pointerEvents: 'box-none' },
-  zoomGroup: { ...FLOATING_SHADOW, borderRadius: RADIUS.card, backgroundColor: palette.surface },
+  zoomGroup: {
+    ...FLOATING_SHADOW,
+    borderRadius: RADIUS.card,
+    outlineWidth: 1,
+    outlineOffset: -1,
+    outlineStyle: 'solid',
+    outlineColor: palette.border,
+    backgroundColor: palette.surface,
+  },
   row: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
 }));

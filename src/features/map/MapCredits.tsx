@@ -37,7 +37,7 @@ const useStyles = createStylesHook((palette) => ({
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.control,
-    backgroundColor: `${palette.surface}80`,
+    backgroundColor: `${palette.surface}c0`,
   },
   link: { textDecorationLine: 'underline' },
 }));

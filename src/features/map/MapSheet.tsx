@@ -1,7 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type PropsWithChildren, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useI18n } from '../../i18n/I18nContext';
@@ -10,6 +10,20 @@ import { FLOATING_SHADOW, RADIUS, SPACING } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
 
 const MAX_HEIGHT_RATIO = 0.52;
+
+// The library's own handle and background have screen-reader labels that exist only in English.
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View testID="sheet-handle" style={styles.handle}>
+      <View style={styles.handleBar} />
+    </View>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
 
 /** A sheet that leaves the map usable. It is open while it is mounted. `children` keep the top right corner free. */
 export function MapSheet({ onClose, children }: PropsWithChildren<{ onClose(): void }>): ReactElement {
@@ -34,8 +48,8 @@ export function MapSheet({ onClose, children }: PropsWithChildren<{ onClose(): v
       enablePanDownToClose
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
       onClose={onClose}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <BottomSheetScrollView contentContainerStyle={styles.content}>
         {children}
@@ -46,8 +60,15 @@ export function MapSheet({ onClose, children }: PropsWithChildren<{ onClose(): v
 }
 
 const useStyles = createStylesHook((palette) => ({
-  background: { ...FLOATING_SHADOW, borderRadius: RADIUS.sheet, backgroundColor: palette.surface },
-  handle: { backgroundColor: palette.controlBorder },
+  background: {
+    ...FLOATING_SHADOW,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+  handle: { alignItems: 'center', padding: SPACING.sm },
+  handleBar: { width: 36, height: 4, borderRadius: RADIUS.pill, backgroundColor: palette.controlBorder },
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,

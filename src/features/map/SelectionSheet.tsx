@@ -14,32 +14,18 @@ interface SelectionSheetProps {
   onSelect(selection: MapSelection | null): void;
 }
 
-export function SelectionSheet({ selection, pins, onSelect }: SelectionSheetProps): ReactElement | null {
+export function SelectionSheet({ selection, pins, onSelect }: SelectionSheetProps): ReactElement {
   const closeSheet = useCallback(() => onSelect(null), [onSelect]);
   const selectZone = (zone: Zone): void => onSelect(selectZones([zone]));
+  const pin = selection.kind === 'spot' && pins.find(({ spot }) => spot.id === selection.spotId);
 
-  if (selection.kind === 'point') {
-    return (
-      <MapSheet onClose={closeSheet}>
-        <PointSummary position={selection.position} onSelectZone={selectZone} onClose={closeSheet} />
-      </MapSheet>
-    );
-  }
-
-  if (selection.kind === 'zone') {
-    return (
-      <MapSheet onClose={closeSheet}>
-        <ZoneSummary selection={selection} onSelect={onSelect} />
-      </MapSheet>
-    );
-  }
-
-  // The selected spot can be one that the user has since deleted.
-  const pin = pins.find(({ spot }) => spot.id === selection.spotId);
-  if (!pin) return null;
   return (
     <MapSheet onClose={closeSheet}>
-      <SpotSummary pin={pin} onSelectZone={selectZone} />
+      {pin && <SpotSummary pin={pin} onSelectZone={selectZone} />}
+      {selection.kind === 'zone' && <ZoneSummary selection={selection} onSelect={onSelect} />}
+      {selection.kind === 'point' && (
+        <PointSummary position={selection.position} onSelectZone={selectZone} onClose={closeSheet} />
+      )}
     </MapSheet>
   );
 }

@@ -3,7 +3,7 @@ import { View, type ViewStyle } from 'react-native';
 
 import { RULE_PARAMS } from '../../data/ruleParams';
 import { useI18n } from '../../i18n/I18nContext';
-import { computeTimelineDays, type TimelineSpan } from '../../lib/map/timeline';
+import { computeTimelineDays, LAST_HOUR_INDEX, type TimelineSpan } from '../../lib/map/timeline';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { RADIUS } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
@@ -13,13 +13,17 @@ export const TRACK_CENTER_Y = 16;
 
 const TRACK_HEIGHT = 6;
 const DAY_MARK_HEIGHT = 14;
-/** A day with a smaller share of the track has no room for its name. */
-const MIN_LABELLED_SPAN = 0.075;
+const DAY_SPAN = 24 / LAST_HOUR_INDEX;
 /** Sun times differ by under ten minutes across the island, which is less than a point on the track. */
 const ISLAND_CENTER = { lat: 35, lon: 33.2 };
 
 function getSpanStyle({ start, end }: TimelineSpan): ViewStyle {
   return { left: `${start * 100}%`, width: `${(end - start) * 100}%` };
+}
+
+/** Keeps the names evenly spaced when the first or last day is cut short. */
+function extendToFullDay({ start, end }: TimelineSpan): TimelineSpan {
+  return start === 0 ? { start: end - DAY_SPAN, end } : { start, end: start + DAY_SPAN };
 }
 
 /** The week from `startMs`: legal hours in colour, a mark at each midnight, and the names of the days. */
@@ -34,8 +38,8 @@ export const TimelineTrack = memo(function TimelineTrack({ startMs }: { startMs:
         <Fragment key={dayStartMs}>
           <View style={[styles.track, styles.legalHours, getSpanStyle(legalSpan)]} />
           {span.start > 0 && <View style={[getSpanStyle(span), styles.dayMark]} />}
-          {span.end - span.start >= MIN_LABELLED_SPAN && (
-            <View style={[styles.day, getSpanStyle(span)]}>
+          {span.end - span.start >= DAY_SPAN / 2 && (
+            <View style={[styles.day, getSpanStyle(extendToFullDay(span))]}>
               <AppText
                 variant="small"
                 face="regular"

@@ -38,13 +38,17 @@ export function useMapSelection(params: MapParams, camera: CameraController): Ma
     setSelection(selectFromParams(params));
   }
 
+  // The selected spot can be one that the user has since deleted.
+  const selectedSpot =
+    selection?.kind === 'spot' ? spots.find(({ id }) => id === selection.spotId) : undefined;
+  const isSpotMissing = selection?.kind === 'spot' && !selectedSpot;
+
   const showSelection = useEffectEvent(() => {
     if (selection?.kind === 'zone') {
       const vertices = selection.zone.polygon.coordinates.flat(2).map(([lon, lat]) => ({ lat, lon }));
       camera.fitPositions(vertices, 'sheet');
     }
-    const spot = selection?.kind === 'spot' && spots.find(({ id }) => id === selection.spotId);
-    if (spot) camera.zoomTo(spot, 'sheet');
+    if (selectedSpot) camera.zoomTo(selectedSpot, 'sheet');
   });
 
   useEffect(() => {
@@ -66,5 +70,5 @@ export function useMapSelection(params: MapParams, camera: CameraController): Ma
     camera.panTo(position, 'sheet');
   }
 
-  return { selection, setSelection, handlePress, markPoint };
+  return { selection: isSpotMissing ? null : selection, setSelection, handlePress, markPoint };
 }

@@ -1,5 +1,6 @@
 import { WAVE_BAND } from '../../data/waveBand';
-import type { SpotPin } from '../../lib/map/spotPin';
+import type { ForecastHour } from '../../lib/conditions/forecastHour';
+import type { Spot } from '../../lib/spots/spot';
 import { UNKNOWN_WAVE_COLOR, WAVE_COLOR_STOPS } from '../../theme/mapPalettes';
 import { LAND_LAYER_ID } from '../buildMapStyle';
 import { buildLookup, toVisibility, type Expression } from '../expressions';
@@ -8,8 +9,13 @@ import type { MapOverlay } from '../MapCanvasProps';
 const WAVE_OVERLAY_ID = 'waves';
 const UNKNOWN_HEIGHT_M = -1;
 
-function buildWaveColor(pins: readonly SpotPin[]): Expression<'interpolate'> {
-  const heightsM = pins.map(({ spot, hour }) => [spot.id, hour.waveHeightM ?? UNKNOWN_HEIGHT_M] as const);
+interface WaveSample {
+  spot: Pick<Spot, 'id'>;
+  hour: Pick<ForecastHour, 'waveHeightM'>;
+}
+
+function buildWaveColor(samples: readonly WaveSample[]): Expression<'interpolate'> {
+  const heightsM = samples.map(({ spot, hour }) => [spot.id, hour.waveHeightM ?? UNKNOWN_HEIGHT_M] as const);
   return [
     'interpolate',
     ['linear'],
@@ -21,8 +27,7 @@ function buildWaveColor(pins: readonly SpotPin[]): Expression<'interpolate'> {
 }
 
 /** The geometry is constant. An hour changes only the colour expression, and nothing while the band is hidden. */
-export function buildWaveOverlay(pins: readonly SpotPin[], isVisible: boolean): MapOverlay {
-  const bundledPins = pins.filter(({ spot }) => !spot.isOwn);
+export function buildWaveOverlay(samples: readonly WaveSample[], isVisible: boolean): MapOverlay {
   return {
     id: WAVE_OVERLAY_ID,
     beforeLayerId: LAND_LAYER_ID,
@@ -34,7 +39,7 @@ export function buildWaveOverlay(pins: readonly SpotPin[], isVisible: boolean): 
         source: WAVE_OVERLAY_ID,
         layout: { visibility: toVisibility(isVisible) },
         paint: {
-          'fill-color': isVisible ? buildWaveColor(bundledPins) : UNKNOWN_WAVE_COLOR,
+          'fill-color': isVisible ? buildWaveColor(samples) : UNKNOWN_WAVE_COLOR,
           'fill-opacity': 0.8,
           // Antialiasing would draw a seam between neighbouring cells.
           'fill-antialias': false,
