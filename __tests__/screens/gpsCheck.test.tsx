@@ -125,6 +125,16 @@ describe('alerts on other screens', () => {
     expect(screen.getByText('Inside marine protected area')).toBeOnTheScreen();
   });
 
+  it('raises a dismissed alert again on a later visit to the same zone', async () => {
+    const services = await renderOfflineToday({ position: POSITIONS.zenobiaWreck });
+    await pressButton('Hide this warning');
+
+    await resumeAt(services, '2027-07-11T09:00+03:00');
+
+    expect(screen.getByText('Inside wreck reserve')).toBeOnTheScreen();
+    expect(countAlarms(services)).toBe(2);
+  });
+
   it('warns someone at sea in the evening', async () => {
     const services = await renderOfflineToday({ nowMs: EVENING_MS });
 

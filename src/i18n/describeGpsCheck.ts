@@ -48,7 +48,7 @@ export function describeGpsCheck(check: GpsCheck, localizer: Localizer): GpsChec
     case 'inside_zone':
       return { headline: t(`gps.inside.${check.zone.type}`), detail: check.zone.name[nameLanguage] };
     case 'outside_hours':
-      return { headline: describeOpening(check.opensAtMs), detail: t('gps.outsideHoursHint') };
+      return { headline: describeOpening(check.opensAtMs) };
     case 'near_zone':
       return {
         headline: t(`gps.near.${check.zone.type}`),

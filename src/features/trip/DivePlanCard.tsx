@@ -21,7 +21,7 @@ function buildPlanParagraphs({ spotName, position, dueBackAtMs }: Trip, localize
       t('trip.plan.where', { spot: spotName[nameLanguage], date: formatLongDate(dueBackAtMs) }),
       t('trip.plan.when', { time: formatClockTime(dueBackAtMs) }),
     ].join(' '),
-    t('trip.plan.position', { position: `${formatPosition(position)} (${formatDecimalDegrees(position)})` }),
+    t('trip.plan.position', { position: `${formatPosition(position)}\n(${formatDecimalDegrees(position)})` }),
     t('trip.plan.whomToCall', { emergency: CONTACTS.emergency[0].phone, rescue: CONTACTS.rescue[0].phone }),
   ];
 }

@@ -29,11 +29,10 @@ export function TripBar(): ReactElement | null {
 
   const needsAttention = isOverdue || hasProblem;
   const { solid, onSolid } = palette[needsAttention ? 'fair' : 'accent'];
-  const title = `${t('trip.running')} · ${trip.spotName[nameLanguage]}`;
-  const dueBack = t(isOverdue ? 'trip.overdueSince' : 'trip.dueBackAt', {
+  const title = `${t(hasProblem ? 'trip.problems.summary' : 'trip.running')} · ${trip.spotName[nameLanguage]}`;
+  const detail = t(isOverdue ? 'trip.overdueSince' : 'trip.dueBackAt', {
     time: formatClockTime(trip.dueBackAtMs),
   });
-  const detail = hasProblem ? `${dueBack} · ${t('trip.problems.summary')}` : dueBack;
 
   return (
     <Touchable

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../hooks/useStores';
 import { GPS_CHECK_LEVELS, type GpsCheckLevel } from '../../lib/zones/gpsCheck';
+import { createStylesHook } from '../../theme/createStylesHook';
 import type { Palette } from '../../theme/palettes';
 import { usePalette } from '../../theme/ThemeContext';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../../theme/tokens';
@@ -29,6 +30,7 @@ function getLevelColors(palette: Palette, level: GpsCheckLevel): { background: s
 export function GpsCheckBanner(): ReactElement {
   useGpsCheck(useIsFocused());
   const check = useStore(useStores().gpsCheck, (state) => state.check);
+  const styles = useStyles();
   const colors = getLevelColors(usePalette(), GPS_CHECK_LEVELS[check.state]);
 
   return (
@@ -39,7 +41,7 @@ export function GpsCheckBanner(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  banner: { borderRadius: RADIUS.card, ...FLOATING_SHADOW },
+const useStyles = createStylesHook((palette) => ({
+  banner: { borderRadius: RADIUS.card, borderWidth: 1, borderColor: palette.border, ...FLOATING_SHADOW },
   action: { marginHorizontal: SPACING.sm, marginBottom: SPACING.sm },
-});
+}));

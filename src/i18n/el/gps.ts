@@ -34,7 +34,6 @@ export const gps = {
     firing_range: 'Μέσα σε πεδίο βολής',
   },
   outsideHours: 'Εκτός νόμιμων ωρών (έναρξη %{time})',
-  outsideHoursHint: 'Όχι ψαροντούφεκο από τη δύση ως την ανατολή.',
   near: {
     mpa: 'Κοντά σε προστατευόμενη περιοχή',
     wreck_reserve: 'Κοντά σε ζώνη ναυαγίου',

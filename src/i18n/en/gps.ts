@@ -34,7 +34,6 @@ export const gps = {
     firing_range: 'Inside firing range',
   },
   outsideHours: 'Outside legal hours (opens %{time})',
-  outsideHoursHint: 'No spearfishing from sunset to sunrise.',
   near: {
     mpa: 'Near marine protected area',
     wreck_reserve: 'Near wreck reserve',

@@ -19,7 +19,8 @@ const SOUTH_WORD = /^(s|south)$/;
 const WEST_WORD = /^(w|δ|west)$/;
 
 const WORDS = /\p{L}+/gu;
-const SEPARATORS = /[°º˚'′’‘´΄ʹ"″”“;:=/|()[\]]/g;
+/** A hyphen directly after a digit separates degrees from minutes, as in navigational warnings. */
+const SEPARATORS = /[°º˚'′’‘´΄ʹ"″”“;:=/|()[\]]|(?<=\d)-/g;
 const NUMBER = /^[+-]?\d+(\.\d+)?$/;
 
 const LINK = /https?:\/\/|^geo:/;

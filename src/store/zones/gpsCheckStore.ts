@@ -32,14 +32,16 @@ export function createGpsCheckStore(
     let stopChecking: Unsubscribe | undefined;
     let alertKey: string | null = null;
 
-    function evaluateCurrentFix(): GpsCheck {
-      const { access, fix } = location.getState();
-      if (access === null || !device.getState().isForeground) return IDLE_CHECK;
-      return evaluateGpsCheck(getGpsCheckData(), { access, fix, nowMs: clock.getNowMs() });
+    /** The diver can leave a zone and return while nothing is checked, so the alert is forgotten too. */
+    function resetCheck(): void {
+      alertKey = null;
+      set({ check: IDLE_CHECK });
     }
 
     function updateCheck(): void {
-      const check = evaluateCurrentFix();
+      const { access, fix } = location.getState();
+      if (access === null || !device.getState().isForeground) return resetCheck();
+      const check = evaluateGpsCheck(getGpsCheckData(), { access, fix, nowMs: clock.getNowMs() });
       if (shallow(check, get().check)) return;
       const previousAlertKey = alertKey;
       alertKey = getNextAlertKey(previousAlertKey, check);
@@ -58,7 +60,7 @@ export function createGpsCheckStore(
       return () => {
         clearInterval(interval);
         subscriptions.forEach((unsubscribe) => unsubscribe());
-        set({ check: IDLE_CHECK });
+        resetCheck();
       };
     }
 
