@@ -88,7 +88,7 @@ export function buildSampleCatches(nowMs: number, catchCount: number, maxDaysBet
   return catches.slice(0, catchCount);
 }
 
-/** Stores about a year of catches and a licence. Repeating it duplicates nothing. */
+/** Stores several months of catches and a licence. Repeating it duplicates nothing. */
 export async function seedSampleLog(storage: KeyValueStorage, nowMs: number): Promise<void> {
   await createCatchRepository(storage).merge(buildSampleCatches(nowMs, PREVIEW_CATCH_COUNT));
   await createDocumentRepository(storage, LICENCE_DOCUMENT).update((licence) =>

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { BackupItems } from '../features/backup/BackupItems';
 import { BackupNotice } from '../features/backup/BackupNotice';
@@ -26,11 +26,18 @@ export function BackupScreen(): ReactElement {
   const isSharing = status.name === 'sharing';
   const isRestoring = status.name === 'reading' || status.name === 'restoring';
   const data = userData?.data;
+  const scroll = useRef<ScrollView>(null);
+
+  // Brings the notice into view.
+  useEffect(() => {
+    scroll.current?.scrollTo({ y: 0 });
+  }, [status]);
 
   return (
     <Screen>
       <StackHeader title={t('backup.title')} />
-      <ScreenScroll>
+      <ScreenScroll ref={scroll}>
+        <BackupNotice status={status} />
         <HeroSurface style={styles.hero}>
           <AppText variant="heading" color={onHero}>
             {t('backup.headline')}
@@ -61,7 +68,6 @@ export function BackupScreen(): ReactElement {
         </AppText>
       </ScreenScroll>
       <ScreenFooter>
-        <BackupNotice status={status} />
         <Button
           icon="export-variant"
           label={t('backup.create')}

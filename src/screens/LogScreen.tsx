@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { AddCatchButton } from '../features/catches/AddCatchButton';
 import { CatchLogList } from '../features/catches/CatchLogList';
 import { CatchLogLoader } from '../features/catches/CatchLogLoader';
+import { EmptyLog } from '../features/catches/EmptyLog';
 import { ExportSheet } from '../features/catches/ExportSheet';
 import { LimitTracker } from '../features/catches/LimitTracker';
 import { UnreadableNotice } from '../features/catches/UnreadableNotice';
@@ -23,11 +24,14 @@ export function LogScreen(): ReactElement {
   const { t, formatLongDate } = useI18n();
   const navigation = useAppNavigation();
   const nowMs = useNowMs();
-  const hasCatches = useStore(useStores().catchLog, (state) => state.catches.length > 0);
+  const { catchLog } = useStores();
+  const hasCatches = useStore(catchLog, (state) => state.catches.length > 0);
+  const isComplete = useStore(catchLog, (state) => state.unreadablePages.length === 0);
   const [isExportOpen, setIsExportOpen] = useState(false);
 
   const listHeader = (
     <View style={styles.listHeader}>
+      {!hasCatches && isComplete && <EmptyLog />}
       <LimitTracker />
       <UnreadableNotice />
       <ColumnRow>

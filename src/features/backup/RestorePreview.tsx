@@ -30,10 +30,10 @@ export function RestorePreview({ backup, plan, onConfirm, onCancel }: RestorePre
       </AppText>
       <BackupItems counts={plan.counts} />
       {plan.overflowSpotCount > 0 && <SpotOverflowNotice count={plan.overflowSpotCount} />}
-      <AppText variant="caption" isMuted>
+      <Button label={t('backup.preview.confirm')} onPress={() => onConfirm(backup, plan)} />
+      <AppText variant="caption" isMuted isCentered>
         {t('backup.preview.body')}
       </AppText>
-      <Button label={t('backup.preview.confirm')} onPress={() => onConfirm(backup, plan)} />
     </Sheet>
   );
 }

@@ -16,12 +16,11 @@ import { MAIN_ACTION_HEIGHT, SPACING } from '../../theme/tokens';
 import { ListCardSegment } from '../../ui/ListCardSegment';
 import { CatchRow } from './CatchRow';
 import { DayHeader } from './DayHeader';
-import { EmptyLog } from './EmptyLog';
 
 /** Catches by day. Days are derived for the visible rows only, so a save does not regroup the whole log. */
 export function CatchLogList({ header }: { header: ReactElement }): ReactElement {
   const { nameLanguage } = useI18n();
-  const { catches, unreadablePages } = useStore(useStores().catchLog);
+  const catches = useStore(useStores().catchLog, (state) => state.catches);
   const spots = useSpots();
   const list = useRef<FlashListRef<Catch>>(null);
   useScrollToTop(list);
@@ -51,7 +50,6 @@ export function CatchLogList({ header }: { header: ReactElement }): ReactElement
       renderItem={renderCatch}
       keyExtractor={(record) => record.id}
       ListHeaderComponent={header}
-      ListEmptyComponent={unreadablePages.length === 0 ? EmptyLog : null}
       // The default would scroll the tracker out of view when a catch is added at the top.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

@@ -29,7 +29,7 @@ export function EmptyLog(): ReactElement {
 
   return (
     <View style={styles.container}>
-      <EmptyState illustration={illustration} title={t('log.empty.title')} body={t('log.empty.body')}>
+      <EmptyState illustration={illustration} title={t('log.empty.title')}>
         <Button
           isCompact
           variant="text"
@@ -42,7 +42,13 @@ export function EmptyLog(): ReactElement {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  container: { alignSelf: 'center', width: '100%', maxWidth: 304 },
+  container: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 304,
+    marginTop: -SPACING.md,
+    marginBottom: -SPACING.xl,
+  },
   plates: { width: 272, alignItems: 'center', paddingTop: SPACING.xxl },
   plate: {
     padding: SPACING.xs,

@@ -7,7 +7,6 @@ export const log = {
   unknownSpecies: 'Unknown species (%{id})',
   empty: {
     title: 'No catches yet – tap + to add your first',
-    body: 'Every fish is checked against its minimum size and your daily limit.',
     restore: 'Restore from a backup',
   },
   loadFailed: { title: "Couldn't open your log", body: 'Your catches are still on your phone, untouched.' },
