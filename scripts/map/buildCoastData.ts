@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import {
   area,
+  bbox,
   buffer,
   difference,
   featureCollection,
@@ -15,7 +16,7 @@ import {
 import type { Feature, FeatureCollection, Polygon, Position } from 'geojson';
 
 import { ZONE_DEFINITIONS } from '../../src/data/zones/zoneDefinitions';
-import type { ZoneDefinition } from '../../src/lib/zones/zone';
+import type { Zone, ZoneDefinition } from '../../src/lib/zones/zone';
 
 const DEFAULT_OUTPUT_DIRECTORY = path.join(__dirname, '../../src/data');
 /** Five decimal places are about one metre. */
@@ -33,16 +34,22 @@ function normalizeLand(coastline: FeatureCollection<Polygon>): Feature<Polygon>[
 function cutZoneToSea(
   { id, corners, bufferM }: ZoneDefinition,
   mainIsland: Feature<Polygon>,
-): Position[][][] {
+): { bounds: Zone['bounds']; coordinates: Position[][][] } {
   const positions = corners.map(([lat, lon]) => [lon, lat]);
   const shape = positions.length === 1 ? point(positions[0]) : polygon([[...positions, positions[0]]]);
   const outline = buffer(shape, bufferM, { units: 'meters', steps: BUFFER_STEPS_PER_QUADRANT });
   // Islets are not subtracted: their outlines are coarse, and the water around them must stay in the zone.
   const seaArea = outline && difference(featureCollection([outline, mainIsland]));
   if (!seaArea) throw new Error(`Zone has no sea area: id=${id}, bufferM=${bufferM}`);
-  return flatten(truncate(seaArea, COORDINATE_PRECISION)).features.map(
-    ({ geometry }) => geometry.coordinates,
-  );
+  const parts = flatten(truncate(seaArea, COORDINATE_PRECISION));
+  const [west, south, east, north] = bbox(parts);
+  return {
+    bounds: [
+      { lat: south, lon: west },
+      { lat: north, lon: east },
+    ],
+    coordinates: parts.features.map(({ geometry }) => geometry.coordinates),
+  };
 }
 
 async function writeJson(filePath: string, value: unknown): Promise<void> {
@@ -56,12 +63,12 @@ export async function buildCoastData(
   outputDirectory = DEFAULT_OUTPUT_DIRECTORY,
 ): Promise<void> {
   const land = normalizeLand(coastline);
-  const coordinatesByZoneId = Object.fromEntries(
+  const geometryByZoneId = Object.fromEntries(
     ZONE_DEFINITIONS.map((definition) => [definition.id, cutZoneToSea(definition, land[0])]),
   );
   await writeJson(
     path.join(outputDirectory, 'coastline.generated.json'),
     land.map(({ geometry }) => geometry.coordinates),
   );
-  await writeJson(path.join(outputDirectory, 'zones/zonePolygons.generated.json'), coordinatesByZoneId);
+  await writeJson(path.join(outputDirectory, 'zones/zonePolygons.generated.json'), geometryByZoneId);
 }

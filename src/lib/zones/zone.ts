@@ -1,5 +1,6 @@
 import type { MultiPolygon } from 'geojson';
 
+import type { Coordinates } from '../geo/coordinates';
 import type { LocalizedText } from '../text/localizedText';
 import { isInSeason, type Season } from '../time/season';
 
@@ -50,6 +51,8 @@ export interface ZoneDefinition extends ZoneAttributes {
 export interface Zone extends ZoneAttributes {
   /** The sea area of the zone: its definition, buffered and cut to the coastline. */
   polygon: MultiPolygon;
+  /** The south-west and north-east corners of `polygon`, generated so that indexing reads no vertex. */
+  bounds: readonly Coordinates[];
 }
 
 export function isZoneInForce({ season }: Zone, timeMs: number): boolean {

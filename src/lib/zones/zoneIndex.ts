@@ -2,7 +2,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
 import type { Coordinates } from '../geo/coordinates';
 import { getBearingDeg } from '../geo/distance';
-import { findClosestPoint, toSegments, type Segment } from '../geo/segment';
+import { findClosestPoint, toSegments } from '../geo/segment';
 import { createSpatialIndex, type SpatialIndex } from '../geo/spatialIndex';
 import type { Zone } from './zone';
 
@@ -10,7 +10,7 @@ import type { Zone } from './zone';
 const OUTLINE_ROUNDING_M = 2;
 
 export interface ZoneIndex {
-  spatialIndex: SpatialIndex<{ zone: Zone; outline: readonly Segment[] }>;
+  spatialIndex: SpatialIndex<Zone>;
   maxUncertaintyM: number;
 }
 
@@ -23,12 +23,8 @@ export interface ZoneProximity {
 }
 
 export function createZoneIndex(zones: readonly Zone[]): ZoneIndex {
-  const entries = zones.map((zone) => ({
-    zone,
-    outline: zone.polygon.coordinates.flat().flatMap(toSegments),
-  }));
   return {
-    spatialIndex: createSpatialIndex(entries, ({ outline }) => outline.map(({ start }) => start)),
+    spatialIndex: createSpatialIndex(zones, ({ bounds }) => bounds),
     maxUncertaintyM: Math.max(...zones.map(({ uncertaintyM }) => uncertaintyM)),
   };
 }
@@ -47,7 +43,8 @@ function compareProximities(first: ZoneProximity, second: ZoneProximity): number
 export function findZonesWithin(index: ZoneIndex, position: Coordinates, radiusM: number): ZoneProximity[] {
   return index.spatialIndex
     .findWithin(position, radiusM + OUTLINE_ROUNDING_M)
-    .map(({ zone, outline }) => {
+    .map((zone) => {
+      const outline = zone.polygon.coordinates.flat().flatMap(toSegments);
       const { point, distanceM } = findClosestPoint(outline, position);
       const isInside =
         distanceM <= OUTLINE_ROUNDING_M || booleanPointInPolygon([position.lon, position.lat], zone.polygon);
