@@ -22,6 +22,7 @@ export default defineConfig({
     // Neither UTC nor Cyprus time, so any dependency on the phone's time zone fails a test.
     timezoneId: 'America/Los_Angeles',
     launchOptions: { executablePath: findChromium() },
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
   webServer: runningServerUrl

@@ -56,6 +56,7 @@ const parametersSchema = z.strictObject({
   theme: z.enum(['light', 'dark', 'sunlight']).optional(),
   language: z.enum(LANGUAGES).optional(),
   notice: z.enum(['skip']).optional(),
+  data: z.enum(['sample']).optional(),
   insets: z.enum(['on', 'off']).default('off'),
 });
 

@@ -3,6 +3,8 @@ import type { Services } from '../../src/services/Services';
 import type { FakeNetwork } from '../fakes/createFakeNetwork';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import type { PreviewParameters } from '../previewParameters';
+import { seedSampleBreathSessions } from '../samples/sampleBreathSessions';
+import { seedSampleLog } from '../samples/sampleLog';
 import { createBrowserDocumentPicker } from './createBrowserDocumentPicker';
 import { createBrowserLinks } from './createBrowserLinks';
 import { createBrowserShareSheet } from './createBrowserShareSheet';
@@ -32,10 +34,15 @@ export async function createSimulator(parameters: PreviewParameters): Promise<Si
   const isForecastLive = forecast === 'live';
   // Separate namespaces keep a cached sample forecast from appearing as live data.
   const storage = await createBrowserStorage(isForecastLive ? 'bounatsa-live/' : 'bounatsa/');
+  const nowMs = parameters.now ?? Date.now();
   await seedSettings(storage, parameters);
+  if (parameters.data === 'sample') {
+    await seedSampleLog(storage, nowMs);
+    await seedSampleBreathSessions(storage, nowMs);
+  }
 
   const fakes = createFakeServices({
-    nowMs: parameters.now ?? Date.now(),
+    nowMs,
     isConnected: parameters.network === 'online',
     position: position === 'none' ? null : position === 'denied' ? undefined : position,
     locationAccess: position === 'denied' ? 'denied' : parameters.access,

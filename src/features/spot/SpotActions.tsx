@@ -20,7 +20,7 @@ export function SpotActions({ spotId }: { spotId: string }): ReactElement {
           style={styles.button}
         />
         <Button
-          label={t('spot.startTrip')}
+          label={t('trip.start')}
           onPress={() => navigation.navigate('Trip', { spotId })}
           style={styles.button}
         />

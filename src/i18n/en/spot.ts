@@ -62,6 +62,5 @@ export const spot = {
   localNote: 'Good to know',
   edit: 'Edit this spot',
   openOnMap: 'Open on map',
-  startTrip: 'Start trip',
   deleted: { title: 'This spot was deleted', body: 'Catches you logged here are still in your log.' },
 };

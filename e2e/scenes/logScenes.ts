@@ -1,0 +1,73 @@
+import type { MessageKey } from '../../src/i18n/translate';
+import type { Scene, SceneDriver } from './scene';
+
+const SAMPLE_DATA = { data: 'sample' } as const;
+
+async function openFromLog({ openTab, pressButton }: SceneDriver, key: MessageKey) {
+  await openTab('tabs.Log');
+  await pressButton(key);
+}
+
+async function openSpeciesPicker(driver: SceneDriver) {
+  await openFromLog(driver, 'log.add');
+  await driver.pressButton('catchForm.chooseSpecies');
+}
+
+async function fillUndersizeCatch(driver: SceneDriver) {
+  await openSpeciesPicker(driver);
+  await driver.getButton('Ροφός').last().click();
+  await driver.fillField('catchForm.length.total', '40');
+  await driver.fillField('catchForm.weight', '0,9');
+}
+
+async function openBackup({ openTab, pressButton }: SceneDriver) {
+  await openTab('tabs.More');
+  await pressButton('more.Backup.body');
+}
+
+export const LOG_SCENES: Scene[] = [
+  { name: 'log-empty', navigate: ({ openTab }) => openTab('tabs.Log') },
+  { name: 'log', query: SAMPLE_DATA, navigate: ({ openTab }) => openTab('tabs.Log') },
+  { name: 'log-summary', query: SAMPLE_DATA, navigate: (driver) => openFromLog(driver, 'log.summary.title') },
+  { name: 'log-export', query: SAMPLE_DATA, navigate: (driver) => openFromLog(driver, 'log.export.title') },
+  {
+    name: 'inspection',
+    query: SAMPLE_DATA,
+    navigate: (driver) => openFromLog(driver, 'inspection.shortTitle'),
+  },
+  { name: 'catch-species-picker', navigate: openSpeciesPicker },
+  { name: 'catch-form', navigate: fillUndersizeCatch },
+  {
+    name: 'catch-form-errors',
+    async navigate(driver) {
+      await openFromLog(driver, 'log.add');
+      await driver.pressButton('catchForm.save');
+    },
+  },
+  {
+    name: 'catch-saved',
+    async navigate(driver) {
+      await fillUndersizeCatch(driver);
+      await driver.pressButton('catchForm.save');
+    },
+  },
+  {
+    name: 'catch-discard',
+    async navigate(driver) {
+      await fillUndersizeCatch(driver);
+      await driver.pressButton('common.back');
+    },
+  },
+  { name: 'backup', query: SAMPLE_DATA, navigate: openBackup },
+  {
+    name: 'backup-wrong-file',
+    async navigate(driver) {
+      await openBackup(driver);
+      const pendingChooser = driver.page.waitForEvent('filechooser');
+      await driver.pressButton('backup.restore');
+      await (
+        await pendingChooser
+      ).setFiles({ name: 'notes.json', mimeType: 'application/json', buffer: Buffer.from('{}') });
+    },
+  },
+];
