@@ -9,8 +9,8 @@ import type { BodyFrame } from './bodyFrame';
 import type { RayDefinition } from './rayDefinition';
 
 /** In eye radii. The eye looks sideways, so from above the lid covers its inner part. */
-const EYE_OPENING = '-1.25,-0.25 -1.25,-0.25 -0.7,0.7 0,0.98 0.7,0.7 1.25,-0.25 1.25,-0.25 0,-0.62';
-const EYELID = '-1.55,-0.05 -0.8,-0.5 0,-0.64 0.8,-0.5 1.55,-0.05';
+const EYE_OPENING = '-1.02,-0.3 -0.72,0.68 0,0.98 0.72,0.68 1.02,-0.3 0,-0.46';
+const EYELID = '-1.2,-0.1 -0.8,-0.42 0,-0.48 0.8,-0.42 1.2,-0.1';
 const EYELID_FOLD = '-1.4,-0.5 0,-1.02 1.4,-0.5';
 
 export function drawRayEyes({ eye, colors }: RayDefinition, frame: BodyFrame): Markup {
@@ -24,7 +24,7 @@ export function drawRayEyes({ eye, colors }: RayDefinition, frame: BodyFrame): M
       .projectPair([center])
       .map(([eyeCenter], index) =>
         clipLayers(openings[index], [
-          drawEye({ ...eye, center: eyeCenter, pupilScale: [0.74, 0.56] }, colors.shadow),
+          drawEye({ ...eye, center: eyeCenter, pupilScale: [0.74, 0.5] }, colors.shadow),
         ]),
       ),
     drawRibbons(frame.projectPair(scalePoints(EYELID)), { color: colors.shadow, width: radius * 0.22 }),

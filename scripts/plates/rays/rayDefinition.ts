@@ -15,25 +15,25 @@ export interface Radials {
   count: number;
 }
 
-export interface RayEye {
+interface RayEye {
   center: Point;
   radius: number;
   irisColor: string;
 }
 
-export interface Spiracle {
+interface Spiracle {
   outline: PointList;
   papillaCount?: number;
 }
 
-export interface ThornRow {
+interface ThornRow {
   path: PointList;
   count: number;
   radius: number;
 }
 
 /** A small second view, for marks that are visible only from below. */
-export interface Underside {
+interface Underside {
   /** An SVG transform list that moves the view from the position of the main figure. */
   transform: string;
   color: string;

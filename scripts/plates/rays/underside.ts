@@ -8,7 +8,7 @@ import type { RayDefinition } from './rayDefinition';
 const GILL_SLIT_COUNT = 5;
 
 export function drawUnderside(
-  { underside, colors }: RayDefinition,
+  { underside, pelvicFin, colors }: RayDefinition,
   frame: BodyFrame,
   body: readonly Point[],
 ): Markup {
@@ -18,12 +18,11 @@ export function drawUnderside(
     frame.projectPair(translatePoints(firstPath, [step[0] * index, step[1] * index])),
   );
   const mouth = frame.projectPoints(underside.mouth);
+  const style = { color: underside.color, outlineColor: colors.outline, heightScale: 0.4, grainOpacity: 0.1 };
   return groupLayers({ transform: underside.transform }, [
+    ...frame.projectShape(pelvicFin).map((fin) => drawReliefPart(fin, style)),
     drawReliefPart(body, {
-      color: underside.color,
-      outlineColor: colors.outline,
-      heightScale: 0.4,
-      grainOpacity: 0.1,
+      ...style,
       forms: [createRidges([mouth], 28, 0.6, 4)],
       markings: [{ kind: 'custom', draw: () => drawPatches(underside.patches, frame) }],
       overlays: [

@@ -5,7 +5,7 @@ import { fillPolygons } from '../drawing/shapes';
 import { createElement } from '../drawing/svg';
 
 /** A row-major raster whose first cell is at `left`, `top` on the canvas. */
-export interface Grid {
+interface Grid {
   left: number;
   top: number;
   columnCount: number;

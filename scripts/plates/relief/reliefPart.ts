@@ -10,7 +10,7 @@ import type { Markup } from '../drawing/svg';
 import type { ReliefForm } from './heightField';
 import { drawLighting } from './lighting';
 
-export interface ReliefStyle {
+interface ReliefStyle {
   color: Color;
   outlineColor: string;
   /** The section of the whole part: 0 is flat and 1 is round. */

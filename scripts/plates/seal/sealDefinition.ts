@@ -13,14 +13,14 @@ export interface SealFlipper {
 }
 
 /** The whiskers grow from the curve `roots` to about the curve `tips`. */
-export interface WhiskerRow {
+interface WhiskerRow {
   roots: PointList;
   tips: PointList;
   count: number;
   bend: number;
 }
 
-export interface SealFace {
+interface SealFace {
   eyes: readonly Pick<LiddedEye, 'center' | 'radius' | 'tiltDeg' | 'openingScale'>[];
   nose: PointList;
   nostrils: readonly PointList[];

@@ -50,7 +50,7 @@ export const plate = createRayPlate({
     { path: '338,44 356,46', count: 2, radius: 3.2 },
   ],
   underside: {
-    transform: 'translate(770 360) scale(0.54)',
+    transform: 'translate(760 360) scale(0.54)',
     color: '#f0e7d6',
     patches: [
       {
@@ -71,6 +71,6 @@ export const plate = createRayPlate({
     ],
     mouth: '240,-44 237,-20 237,20 240,44',
     gillSlits: { firstPath: '286,88 291,77 290,64', step: [17, -5], width: 4.5 },
-    fadeRegion: '620,80 620,80 620,520 620,520 1260,520 1260,520 1260,80 1260,80',
+    fadeRegion: '690,80 690,80 690,520 690,520 1260,520 1260,520 1260,80 1260,80',
   },
 });

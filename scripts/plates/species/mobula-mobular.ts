@@ -31,7 +31,7 @@ export const plate = createRayPlate({
     { outline: '236,-8 204,100 226,180 290,130 320,-8', color: '#5b7496', opacity: 0.55, blur: 20 },
     {
       outline: '134,-10 132,50 126,100 166,116 190,90 204,48 226,8 220,-14',
-      color: '#050b1c',
+      color: '#0f1526',
       opacity: 0.92,
       blur: 4,
     },
@@ -45,7 +45,7 @@ export const plate = createRayPlate({
   details: [
     {
       outline: '138,-10 136,50 138,84 168,90 188,76 200,46 220,8 216,-14',
-      color: '#050b1c',
+      color: '#0f1526',
       opacity: 0.5,
       blur: 4,
     },

@@ -23,7 +23,7 @@ export interface CarapaceDefinition {
   barnacles?: readonly { center: Point; radius: number }[];
 }
 
-export interface TurtleHead {
+interface TurtleHead {
   /** The head, the neck and the shoulders, which end under the shell. */
   outline: PointList;
   /** The raised area of the skull. The skin outside it has finer scales. */
