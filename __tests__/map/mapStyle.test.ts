@@ -64,6 +64,12 @@ describe.each<[string, MapAssetUrls]>([
   });
 });
 
+it('sets no icon-padding: the Android bridge throws on the plain number that the style format allows', () => {
+  expect(buildCompleteStyle().layers.flatMap(({ layout = {} }) => Object.keys(layout))).not.toContain(
+    'icon-padding',
+  );
+});
+
 describe('the style and the bundled files', () => {
   it('reads only source layers that the pack holds', async () => {
     const { layers } = buildCompleteStyle();

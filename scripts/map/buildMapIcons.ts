@@ -5,12 +5,13 @@ import { PIN_COLORS, PIN_OUTLINE_COLOR, WIND_ARROW_COLOR } from '../../src/theme
 import type { OutputFile } from './outputFile';
 
 const PIN_SIZE = 44;
+const MARK_SIZE = 15;
 const ARROW_SIZE = 26;
 
 const HAZARD_MARK = `
-  <circle cx="35" cy="9" r="8" fill="${PIN_COLORS.poor.fill}" stroke="${PIN_OUTLINE_COLOR}" stroke-width="1.5"/>
-  <path d="M35 4.2 39.6 12.2H30.4Z" fill="${PIN_OUTLINE_COLOR}" stroke="${PIN_OUTLINE_COLOR}" stroke-linejoin="round" stroke-width="0.8"/>
-  <path d="M35 7v2.4M35 11.1v0.1" stroke="${PIN_COLORS.poor.fill}" stroke-width="1.3" stroke-linecap="round"/>`;
+  <circle cx="9" cy="9" r="8" fill="${PIN_COLORS.poor.fill}" stroke="${PIN_OUTLINE_COLOR}" stroke-width="1.5"/>
+  <path d="M9 4.2 13.6 12.2H4.4Z" fill="${PIN_OUTLINE_COLOR}" stroke="${PIN_OUTLINE_COLOR}" stroke-linejoin="round" stroke-width="0.8"/>
+  <path d="M9 7v2.4M9 11.1v0.1" stroke="${PIN_COLORS.poor.fill}" stroke-width="1.3" stroke-linecap="round"/>`;
 
 const MOON_MARK = `
   <circle cx="9" cy="9" r="8" fill="${PIN_COLORS.night.fill}" stroke="${PIN_OUTLINE_COLOR}" stroke-width="1.5"/>
@@ -35,6 +36,10 @@ function drawPin(fillColor: string): string {
     <circle cx="22" cy="22" r="16.5" fill="${fillColor}" stroke="${PIN_OUTLINE_COLOR}" stroke-width="2"/>`;
 }
 
+function drawMark(mark: string, x: number): string {
+  return `<svg x="${x}" width="${MARK_SIZE}" height="${MARK_SIZE}" viewBox="0 0 18 18">${mark}</svg>`;
+}
+
 function renderIcon(name: string, size: number, body: string): OutputFile {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}">${body}</svg>`;
   const renderer = new Resvg(svg, {
@@ -47,8 +52,11 @@ function renderIcon(name: string, size: number, body: string): OutputFile {
 /** Marks are part of the pin's image, so label collision can never show a score without its mark. */
 export function buildMapIcons(): OutputFile[] {
   const pins = Object.entries(PIN_COLORS).flatMap(([tone, { fill }]) => {
-    const pin = drawPin(fill) + (TONE_MARKS[tone] ?? '');
-    return [renderIcon(tone, PIN_SIZE, pin), renderIcon(`${tone}-hazard`, PIN_SIZE, pin + HAZARD_MARK)];
+    const pin = drawPin(fill) + drawMark(TONE_MARKS[tone] ?? '', 0);
+    return [
+      renderIcon(tone, PIN_SIZE, pin),
+      renderIcon(`${tone}-hazard`, PIN_SIZE, pin + drawMark(HAZARD_MARK, PIN_SIZE - MARK_SIZE)),
+    ];
   });
   return [...pins, renderIcon('wind-arrow', ARROW_SIZE, WIND_ARROW)];
 }

@@ -8,6 +8,7 @@ import {
   type LngLat,
 } from '@maplibre/maplibre-react-native';
 import { useEffect, useImperativeHandle, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Coordinates } from '../lib/geo/coordinates';
@@ -34,6 +35,7 @@ function parseLoadFailure(message: string): MapLoadFailure | null {
 
 /** iOS creates the native view with MapLibre's online demo style before it applies `mapStyle`. */
 function blockNetworkRequests(): void {
+  if (Platform.OS !== 'ios') return;
   TransformRequestManager.addUrlTransform({
     id: 'block-network',
     find: '^https?://.*',

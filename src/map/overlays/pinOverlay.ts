@@ -67,7 +67,6 @@ export function buildPinLayers(palette: MapPalette, isWindVisible: boolean): Lay
           10,
           1 / ICON_PIXEL_RATIO,
         ],
-        'icon-padding': 0,
         'text-field': ['get', 'score'],
         'text-font': buildFontStack('Inter-Bold'),
         'text-size': ['interpolate', ['linear'], ['zoom'], 7, 13, 10, 15],

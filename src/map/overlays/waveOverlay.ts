@@ -40,7 +40,8 @@ export function buildWaveOverlay(samples: readonly WaveSample[], isVisible: bool
         layout: { visibility: toVisibility(isVisible) },
         paint: {
           'fill-color': isVisible ? buildWaveColor(samples) : UNKNOWN_WAVE_COLOR,
-          'fill-opacity': 0.8,
+          // Close up the band fills the view, so depths and zones must show through it.
+          'fill-opacity': ['interpolate', ['linear'], ['zoom'], 9, 0.85, 12, 0.45],
           // Antialiasing would draw a seam between neighbouring cells.
           'fill-antialias': false,
         },

@@ -10,7 +10,7 @@ import { buildFontStack, toVisibility, type Expression } from '../expressions';
 /** From this zoom every spot has an arrow and its speed. Further out, arrows give way to pins and each other. */
 const DETAIL_MIN_ZOOM = 9.5;
 /** Distances from the pin's centre, in points. */
-const OVERVIEW_ARROW_DISTANCE = 50;
+const OVERVIEW_ARROW_DISTANCE = 52;
 const DETAIL_ARROW_DISTANCE = 35;
 const SPEED_DISTANCE = { x: 74, y: 58 };
 const SPEED_TEXT_SIZE = 11;
@@ -68,7 +68,6 @@ export function buildWindLayers(
     'icon-image': 'wind-arrow',
     'icon-size': 1 / ICON_PIXEL_RATIO,
     'icon-rotate': ['get', 'arrowDeg'],
-    'icon-padding': 0,
   };
   return [
     {

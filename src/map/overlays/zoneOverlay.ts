@@ -76,6 +76,18 @@ export function buildZoneOverlay(
           'fill-opacity': buildLookup('outline', [['caution', CAUTION_FILL_OPACITY]], CLOSED_FILL_OPACITY),
         },
       },
+      {
+        // Keeps outlines distinct on deep water and on the wave band.
+        id: 'zone-casing',
+        type: 'line',
+        source: ZONE_OVERLAY_ID,
+        layout: { visibility, 'line-join': 'round' },
+        paint: {
+          'line-color': palette.labelHalo,
+          'line-opacity': 0.6,
+          'line-width': ['interpolate', ['linear'], ['zoom'], 7, lineWidthFactor, 12, 4 * lineWidthFactor],
+        },
+      },
       ...outlineLayers,
     ],
   };
