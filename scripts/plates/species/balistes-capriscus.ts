@@ -1,0 +1,176 @@
+import { createFishPlate } from '../fish/createFishPlate';
+
+const FIN_SPOTS = { color: '#9cc3d2', radius: 2.6, spacing: 27, opacity: 0.5 };
+
+export const plate = createFishPlate({
+  palette: { shadow: '#22261f', highlight: '#eef0e2', outline: '#787f6e' },
+  body: {
+    dorsalProfile:
+      '112,398 120,376 166,328 230,262 296,210 360,186 450,180 550,188 640,220 730,278 806,336 850,351 900,346',
+    ventralProfile:
+      '114,414 124,438 176,476 260,524 360,568 450,598 494,606 494,606 534,580 590,560 660,526 740,476 808,432 850,420 900,426',
+    countershading: [
+      [0, '#5f6152'],
+      [0.16, '#888a78'],
+      [0.48, '#aaab9b'],
+      [0.76, '#d6d5c7'],
+    ],
+    scales: { rowCount: 30, length: 17, opacity: 0.8 },
+    grainOpacity: 0.16,
+    sheenOpacity: 0.2,
+    markings: [
+      {
+        kind: 'bars',
+        positionsX: [420, 580, 706],
+        depthRange: [-0.1, 0.66],
+        slant: -20,
+        width: [70, 56, 44, 10],
+        color: '#353a2a',
+        opacity: 0.55,
+        distortion: 'mottled',
+        blur: 6,
+      },
+      {
+        kind: 'blotches',
+        centers: '500,300 640,350 520,430 770,380',
+        radius: 34,
+        color: '#dadcc8',
+        opacity: 0.3,
+        distortion: 'mottled',
+        blur: 3,
+      },
+    ],
+    overlays: [
+      { kind: 'ribbons', paths: ['372,322 360,352 342,382'], width: 5, color: '#22261f', opacity: 0.8 },
+      {
+        kind: 'spots',
+        region: '350,206 540,200 720,286 800,360 600,330 380,300',
+        count: 110,
+        radius: 2.5,
+        spacing: 16,
+        color: '#93cbe4',
+        opacity: 0.72,
+      },
+      {
+        kind: 'ribbons',
+        paths: [
+          '470,400 560,392 640,396',
+          '664,398 720,392 780,394',
+          '440,446 510,440 580,434',
+          '604,432 680,426 750,414',
+          '330,462 400,480 480,482',
+          '506,480 600,470 700,448',
+          '350,508 430,522 510,518',
+          '534,514 600,502 660,484',
+          '420,552 500,552 580,530',
+        ],
+        width: 3.6,
+        color: '#7dbcdc',
+        opacity: 0.68,
+        distortion: 'wavy',
+      },
+      {
+        kind: 'ribbons',
+        paths: [
+          '284,262 256,272 226,296',
+          '288,280 262,298 238,322',
+          '300,238 290,222',
+          '322,232 326,210',
+          '340,244 358,228',
+        ],
+        width: 4,
+        color: '#7fc2e6',
+        opacity: 0.8,
+        blur: 0.6,
+      },
+    ],
+  },
+  head: {
+    eye: { center: [316, 262], radius: 20, irisColor: '#aaa667' },
+    nostrils: '266,262 277,256',
+    creases: [
+      '372,322 360,352 342,382',
+      '292,276 266,288 244,308',
+      '136,368 158,388 162,414 146,442',
+      '370,548 440,566 490,596',
+    ],
+  },
+  mouth: {
+    corner: [148, 408],
+    bend: 0,
+    lips: { color: '#a9ab9a', lowerColor: '#cfd0c2', upperWidth: 15, lowerWidth: 15 },
+    teeth: [{ shape: 'incisor', count: 3, length: 9, range: [0.04, 0.5] }],
+  },
+  appendages: [
+    {
+      paths: ['352,200 362,130 390,62'],
+      width: [26, 21, 14, 4],
+      color: '#8f9079',
+      isBehindBody: true,
+      markings: [{ kind: 'spots', count: 60, radius: 1.4, color: '#dfe2cc', opacity: 0.6 }],
+    },
+    { paths: ['474,592 508,614'], width: [24, 17, 5], color: '#a9aa98', isBehindBody: true },
+  ],
+  fins: {
+    colors: { membraneColor: '#85866f', rayColor: '#373c2c', highlightColor: '#d3d7bd' },
+    dorsal: [
+      {
+        startX: 362,
+        endX: 476,
+        spineCount: 3,
+        rayCount: 0,
+        spineWidth: 7,
+        notchDepth: 0.24,
+        tips: [
+          [392, 74],
+          [456, 118],
+          [514, 160],
+        ],
+      },
+      {
+        startX: 556,
+        endX: 818,
+        rayCount: 27,
+        raySpots: FIN_SPOTS,
+        tips: '668,56 700,104 734,178 806,250 852,318',
+        bend: [0.12, 0.04],
+      },
+    ],
+    anal: [
+      {
+        startX: 588,
+        endX: 818,
+        rayCount: 24,
+        raySpots: FIN_SPOTS,
+        tips: '696,682 722,636 752,578 812,514 852,450',
+        bend: [-0.12, -0.04],
+      },
+    ],
+    caudal: {
+      rayCount: 12,
+      raySpots: FIN_SPOTS,
+      bend: [0.12, -0.12],
+      tips: [
+        [1128, 226],
+        [1066, 274],
+        [1042, 304],
+        [1042, 330],
+        [1048, 354],
+        [1052, 376],
+        [1052, 396],
+        [1048, 418],
+        [1042, 442],
+        [1042, 468],
+        [1066, 498],
+        [1126, 546],
+      ],
+    },
+    pectoral: {
+      base: '372,368 366,388 354,404',
+      tips: '444,330 464,366 452,410 410,436',
+      rayCount: 14,
+      membraneColor: '#b4b48e',
+      opacity: 0.8,
+    },
+  },
+});
