@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import {
   createFakeServices,
@@ -12,6 +12,7 @@ import { createDocumentRepository } from '../../src/storage/documentRepository';
 import { OWN_SPOTS_DOCUMENT } from '../../src/storage/ownSpotsDocument';
 import { buildCatchFixture } from '../support/buildCatchFixture';
 import { buildOwnSpotFixture } from '../support/buildOwnSpotFixture';
+import { longPressMap } from '../support/mapCanvas';
 import { POSITIONS } from '../support/positions';
 import {
   advanceTime,
@@ -53,7 +54,7 @@ async function renderNewSpotForm(options: FakeServicesOptions = {}) {
 
 async function openFormByLongPress(position: { lat: number; lon: number }) {
   await openTab('Map');
-  await applyChange(() => fireEvent(screen.getByTestId('map-canvas'), 'longPress', position));
+  await longPressMap(position);
   await pressButton('Save as my spot');
 }
 
