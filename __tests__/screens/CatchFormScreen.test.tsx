@@ -131,7 +131,9 @@ describe('findings', () => {
 
   it('gives no size verdict for a species that is not in the guide', async () => {
     await renderEmptyForm();
-    await fillCatchForm('Other species', '20', '0.1');
+    await pressButton(/^Species:/);
+    await pressButton(/Other species/);
+    await typeText('Length', '20');
     expect(screen.getByText('Rules not checked')).toBeOnTheScreen();
     expect(screen.queryByText('No minimum size')).not.toBeOnTheScreen();
   });

@@ -34,7 +34,7 @@ export async function renderLog(overridesList: Partial<Catch>[] = [], settings: 
 export async function chooseSpecies(name: string) {
   await pressButton(/^Species:/);
   await typeText('English, Greek or Latin name', name);
-  await pressButton(new RegExp(`^${name}(,|$)`));
+  await pressButton(new RegExp(`^${name},`));
 }
 
 export async function fillCatchForm(speciesName: string, lengthText: string, weightText: string) {
