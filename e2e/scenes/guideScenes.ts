@@ -28,7 +28,7 @@ export const GUIDE_SCENES: Scene[] = [
     name: 'rules',
     async navigate({ openTab, pressButton }) {
       await openTab('tabs.More');
-      await pressButton('more.Rules.body');
+      await pressButton('more.Rules.title');
     },
   },
 ];

@@ -22,7 +22,7 @@ async function fillUndersizeCatch(driver: SceneDriver) {
 
 async function openBackup({ openTab, pressButton }: SceneDriver) {
   await openTab('tabs.More');
-  await pressButton('more.Backup.body');
+  await pressButton('more.Backup.title');
 }
 
 export const LOG_SCENES: Scene[] = [

@@ -7,7 +7,7 @@ async function openFromMore({ openTab, pressButton }: SceneDriver, ...keys: Mess
 }
 
 async function runTimerUntil(driver: SceneDriver, isoTime: string) {
-  await openFromMore(driver, 'more.timer', 'timer.start', 'timer.notice.confirm');
+  await openFromMore(driver, 'timer.title', 'timer.start', 'timer.notice.confirm');
   await driver.getButton(driver.t('timer.pause')).waitFor();
   await driver.resumeAt(isoTime);
 }
@@ -21,8 +21,8 @@ export const SAFETY_SCENES: Scene[] = [
   { name: 'settings', navigate: (driver) => openFromMore(driver, 'settings.summary') },
   { name: 'about', navigate: (driver) => openFromMore(driver, 'about.summary') },
   { name: 'safety-notice', navigate: (driver) => openFromMore(driver, 'safety.title') },
-  { name: 'timer-setup', navigate: (driver) => openFromMore(driver, 'more.timer') },
-  { name: 'timer-notice', navigate: (driver) => openFromMore(driver, 'more.timer', 'timer.start') },
+  { name: 'timer-setup', navigate: (driver) => openFromMore(driver, 'timer.title') },
+  { name: 'timer-notice', navigate: (driver) => openFromMore(driver, 'timer.title', 'timer.start') },
   { name: 'timer', navigate: (driver) => runTimerUntil(driver, '2027-07-10T06:04:55Z') },
   {
     name: 'timer-notifications-denied',
@@ -32,12 +32,12 @@ export const SAFETY_SCENES: Scene[] = [
   { name: 'timer-done', navigate: (driver) => runTimerUntil(driver, '2027-07-10T07:00:00Z') },
   {
     name: 'timer-history-empty',
-    navigate: (driver) => openFromMore(driver, 'more.timer', 'timer.history.title'),
+    navigate: (driver) => openFromMore(driver, 'timer.title', 'timer.history.title'),
   },
   {
     name: 'timer-history',
     query: { data: 'sample' },
-    navigate: (driver) => openFromMore(driver, 'more.timer', 'timer.history.title'),
+    navigate: (driver) => openFromMore(driver, 'timer.title', 'timer.history.title'),
   },
   { name: 'emergency', navigate: openEmergency },
   { name: 'emergency-no-permission', query: { position: 'denied' }, navigate: openEmergency },

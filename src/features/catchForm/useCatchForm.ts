@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useStore } from 'zustand';
 
 import { findSpecies } from '../../data/species/speciesCatalog';
+import { createFormResolver } from '../../hooks/createFormResolver';
 import { useLocationWatch } from '../../hooks/useLocationWatch';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useServices } from '../../hooks/useServices';
@@ -38,7 +38,9 @@ export function useCatchForm(defaultValues: CatchFormValues, original: Catch | u
   const form = useForm<CatchFormValues>({
     defaultValues,
     resolver: (...resolverArguments) =>
-      zodResolver(createCatchFormSchema({ original, units, nowMs: clock.getNowMs() }))(...resolverArguments),
+      createFormResolver(createCatchFormSchema({ original, units, nowMs: clock.getNowMs() }))(
+        ...resolverArguments,
+      ),
   });
   const values = { ...defaultValues, ...useWatch({ control: form.control }) };
   useLocationWatch(values.spotId === NEAREST_SPOT_ID);

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
+import { createFormResolver } from '../../hooks/createFormResolver';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
@@ -32,19 +32,17 @@ export function LicenceForm({ licence, onClose }: { licence: Licence; onClose: (
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { control, handleSubmit, setError, formState } = useForm<LicenceFormValues>({
     defaultValues: { number: licence.number, expiresOn: licence.expiresOn },
-    resolver: zodResolver(licenceFormSchema),
+    resolver: createFormResolver(licenceFormSchema),
   });
   const { value: number, onChange: setNumber } = useController({ control, name: 'number' }).field;
   const { value: expiresOn, onChange: setExpiresOn } = useController({ control, name: 'expiresOn' }).field;
 
   async function saveLicence(values: LicenceFormValues): Promise<void> {
     try {
-      await store
-        .getState()
-        .update(({ updatedAtMs }) => ({
-          ...values,
-          updatedAtMs: Math.max(clock.getNowMs(), updatedAtMs + 1),
-        }));
+      await store.getState().update(({ updatedAtMs }) => ({
+        ...values,
+        updatedAtMs: Math.max(clock.getNowMs(), updatedAtMs + 1),
+      }));
       onClose();
     } catch {
       setError('root', { type: 'write_failed' });

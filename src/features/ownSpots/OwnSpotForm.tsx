@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { getCoastIndex } from '../../data/zones/zoneQueries';
+import { createFormResolver } from '../../hooks/createFormResolver';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
 import { useI18n } from '../../i18n/I18nContext';
@@ -31,7 +31,7 @@ export function OwnSpotForm({ editedSpot, initialPosition = editedSpot }: OwnSpo
   const [spotId] = useState(() => editedSpot?.id ?? createId());
   const [outcome, setOutcome] = useState<'saved' | 'deleted' | null>(null);
   const { control, formState, handleSubmit, trigger } = useForm({
-    resolver: zodResolver(createOwnSpotFormSchema(getCoastIndex())),
+    resolver: createFormResolver(createOwnSpotFormSchema(getCoastIndex())),
     mode: 'onTouched',
     defaultValues: {
       name: editedSpot?.name ?? '',

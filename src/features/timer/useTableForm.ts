@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
+import { createFormResolver } from '../../hooks/createFormResolver';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useStores } from '../../hooks/useStores';
 import { useI18n } from '../../i18n/I18nContext';
@@ -14,7 +14,7 @@ export function useTableForm(): UseFormReturn<TableFormValues, unknown, TableCon
   const { tableConfig } = useStores();
   const showToast = useShowToast();
   const form = useForm<TableFormValues, unknown, TableConfig>({
-    resolver: zodResolver(tableFormSchema),
+    resolver: createFormResolver(tableFormSchema),
     defaultValues: toTableFormValues(tableConfig.getState().value),
     mode: 'onTouched',
   });
