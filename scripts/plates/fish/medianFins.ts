@@ -66,19 +66,23 @@ function drawFinlets(row: FinletRow, profile: Profile): Markup {
       const [baseX, baseY] = getBasePoint(profile, side, x + pitch * pitchFraction);
       return [baseX, baseY + height * heightFraction];
     };
-    return sampleSpline([
-      getPoint(0, 0),
-      getPoint(0.4, 0.92),
-      getPoint(1.15, 0.85),
-      getPoint(1.15, 0.85),
-      getPoint(0.68, 0.5),
-      getPoint(0.55, 0),
-    ]);
+    const apex = getPoint(0.56, 1.1);
+    const rearTip = getPoint(1.08, 0.56);
+    const outline = [
+      ...sampleSpline([getPoint(0, 0), getPoint(0.24, 0.68), apex]),
+      ...sampleSpline([apex, getPoint(0.74, 0.76), rearTip]),
+      ...sampleSpline([rearTip, getPoint(0.74, 0.32), getPoint(0.62, 0)]),
+    ];
+    const stops = [
+      [0, row.edgeColor],
+      [0.45, row.color],
+    ] as const;
+    return (
+      fillPolygons([outline], { color: { start: getPoint(0.3, 0), end: apex, stops } }) +
+      strokePolylines([outline], { color: row.edgeColor, width: 1.3 })
+    );
   });
-  return (
-    fillPolygons(finlets, { color: row.color }) +
-    strokePolylines(finlets, { color: row.edgeColor, width: 1.5 })
-  );
+  return finlets.join('');
 }
 
 function drawCaudalFin({ fins, palette }: FishDefinition, { caudalBase, profile }: BodyGeometry): Markup {

@@ -13,7 +13,7 @@ const head = {
   operculum: '204,326 234,346 250,378 242,408 218,432 182,440',
   preoperculum: '178,340 196,370 196,400 178,418 150,422',
   nostrils: '82,362 99,358',
-  creases: ['50,403 100,410 148,410'],
+  creases: ['56,409 102,412 148,411'],
 } satisfies HeadDefinition;
 
 const BAR_COUNT = 34;
@@ -35,7 +35,7 @@ export const plate = createFishPlate({
     dorsalProfile:
       '28,378 56,361 124,331 210,308 330,294 470,288 590,290 720,308 840,336 940,359 996,364 1036,354',
     ventralProfile:
-      '29,394 52,409 124,431 210,447 330,460 470,467 590,466 720,447 840,418 940,394 996,389 1036,399',
+      '31,401 54,414 124,433 210,447 330,460 470,467 590,466 720,447 840,418 940,394 996,389 1036,399',
     countershading: [
       [0, '#26465f'],
       [0.11, '#4c7d98'],
@@ -45,7 +45,7 @@ export const plate = createFishPlate({
     ],
     sheenOpacity: 0.26,
     lateralLine: {
-      path: '240,338 350,330 480,334 590,344 640,356 668,392 704,406 770,396 840,388 940,377',
+      path: '222,338 350,330 480,334 590,344 640,356 668,392 704,406 770,396 840,388 940,377',
       width: 2.6,
       opacity: 0.8,
     },
@@ -73,7 +73,7 @@ export const plate = createFishPlate({
     bend: 0.01,
     lips: { color: '#64849a', lowerColor: '#c2ccd2', upperWidth: 4, lowerWidth: 5 },
     maxilla: { outline: '60,376 104,380 142,386 145,399 104,389', color: '#adbcc6' },
-    teeth: [{ shape: 'pointed', count: 9, length: 8.5, range: [0.05, 0.72] }],
+    teeth: [{ shape: 'pointed', count: 10, length: 9, range: [0.05, 0.72] }],
   },
   fins: {
     colors: { membraneColor: '#52677a', rayColor: '#1c2a39', highlightColor: '#b2c4d3' },
@@ -116,7 +116,7 @@ export const plate = createFishPlate({
         startX: 686,
         endX: 980,
         count: 10,
-        height: 13,
+        height: 15,
         color: '#4c6377',
         edgeColor: '#6b8192',
       },
@@ -125,7 +125,7 @@ export const plate = createFishPlate({
         startX: 712,
         endX: 980,
         count: 9,
-        height: 13,
+        height: 15,
         color: '#a2b0ba',
         edgeColor: '#5b6e7e',
       },
