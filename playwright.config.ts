@@ -21,7 +21,8 @@ export default defineConfig({
     locale: 'en-GB',
     // Neither UTC nor Cyprus time, so any dependency on the phone's time zone fails a test.
     timezoneId: 'America/Los_Angeles',
-    launchOptions: { executablePath: findChromium() },
+    // Without a GPU, emulating one for the whole page is slower than software compositing.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu-compositing'] },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
