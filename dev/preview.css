@@ -72,3 +72,8 @@
   font: inherit;
   font-size: 20px;
 }
+
+/* react-native-web ignores `thumbColor` on a switch that is on, and paints the thumb teal. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

@@ -18,7 +18,10 @@ describe('the banner on the Map', () => {
     expect(getGpsCheckBanner()).toHaveTextContent(/Finding your position/);
 
     for (const [position, expectedText] of [
-      [POSITIONS.openWater, 'Legal here now. Until 20:04 · Keep clear of swimming areas and nets'],
+      [
+        POSITIONS.openWater,
+        'Legal here now. At your position, until 20:04 · Keep clear of swimming areas and nets',
+      ],
       [{ ...POSITIONS.openWater, accuracyM: 150 }, 'Position uncertain. The GPS signal is too weak.'],
       [{ lat: 33.82, lon: 35.49 }, "Outside Cyprus waters. If you're in Cyprus, GPS may be jammed."],
       [POSITIONS.zenobiaWreck, 'Inside wreck reserve. Zenobia wreck'],

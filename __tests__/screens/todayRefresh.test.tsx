@@ -89,6 +89,15 @@ describe('a failed refresh', () => {
     expect(screen.getByRole('alert')).toHaveTextContent("Couldn't update the forecast.");
   });
 
+  it('shows no toast over Emergency', async () => {
+    await renderApp(createServicesWithWeather({}, { forecastScenario: 'timeout' }));
+    await pressButton('SOS');
+
+    await advanceTime(20_000);
+
+    expect(screen.queryByText("Couldn't update the forecast.")).toBeNull();
+  });
+
   it('names a rate limit', async () => {
     await renderApp(createServicesWithWeather({}, { forecastScenario: 'rate_limit' }));
 

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import appIcon from '../../assets/icons/icon.png';
 import { DATA_SOURCES } from '../data/dataSources';
 import { DataSourceRow } from '../features/about/DataSourceRow';
 import { useServices } from '../hooks/useServices';
@@ -17,8 +18,6 @@ import { Screen } from '../ui/Screen';
 import { ScreenScroll } from '../ui/ScreenScroll';
 import { SectionTitle } from '../ui/SectionTitle';
 import { StackHeader } from '../ui/StackHeader';
-
-const APP_ICON: number = require('../../assets/icons/icon.png');
 
 const PRIVACY_FACTS = [
   { key: 'forecast', icon: 'cloud-download-outline' },
@@ -36,7 +35,7 @@ export function AboutScreen(): ReactElement {
       <ScreenScroll>
         <HeroSurface style={styles.hero}>
           <View style={styles.identity}>
-            <Image source={APP_ICON} alt="" style={styles.icon} />
+            <Image source={appIcon} alt="" style={styles.icon} />
             <View style={styles.name}>
               <AppText variant="title" color={onHero}>
                 {t('safety.appName')}

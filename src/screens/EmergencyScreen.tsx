@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CONTACTS } from '../data/contacts';
@@ -7,6 +7,7 @@ import { EmergencyCallButton } from '../features/emergency/EmergencyCallButton';
 import { FirstAidGrid } from '../features/emergency/FirstAidGrid';
 import { NoSignalAdvice } from '../features/emergency/NoSignalAdvice';
 import { PositionCard } from '../features/emergency/PositionCard';
+import { useStores } from '../hooks/useStores';
 import { useI18n } from '../i18n/I18nContext';
 import { SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -21,6 +22,11 @@ const OTHER_CONTACTS = [...OTHER_RESCUE_CONTACTS, ...CONTACTS.emergency.slice(1)
 /** Reads no stored data, so that it also opens after a storage failure or a crash. */
 export function EmergencyScreen(): ReactElement {
   const { t } = useI18n();
+  const { toast } = useStores();
+
+  // A toast of the previous screen would cover the coordinates on a small phone.
+  useEffect(() => toast.getState().dismissToast(), [toast]);
+
   return (
     <Screen>
       <StackHeader title={t('emergency.title')} hasSos={false} />

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRefreshToast } from '../features/conditions/useRefreshToast';
 import { CoastMap } from '../features/map/CoastMap';
 import { ForecastPanel } from '../features/map/ForecastPanel';
 import { ForecastStatusBadges } from '../features/map/ForecastStatusBadges';
@@ -22,7 +23,7 @@ import { Screen } from '../ui/Screen';
 import { SosButton } from '../ui/SosButton';
 import type { ScreenProps } from './ScreenProps';
 
-export function MapScreen({ route }: { route: Partial<ScreenProps<'Map'>['route']> }): ReactElement {
+export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
   const insets = useSafeAreaInsets();
   const [hourIndex, setHourIndex] = useState(0);
   const [visibility, setVisibility] = useState(DEFAULT_LAYER_VISIBILITY);
@@ -31,6 +32,7 @@ export function MapScreen({ route }: { route: Partial<ScreenProps<'Map'>['route'
   const pins = useSpotPins(timeMs);
   const camera = useMapCamera();
   const { selection, setSelection, handlePress, markPoint } = useMapSelection(route.params, camera);
+  useRefreshToast();
 
   return (
     <Screen>

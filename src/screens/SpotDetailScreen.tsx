@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useRefreshToast } from '../features/conditions/useRefreshToast';
 import { SpotActions } from '../features/spot/SpotActions';
 import { SpotDetails } from '../features/spot/SpotDetails';
 import { SpotHeader } from '../features/spot/SpotHeader';
@@ -13,6 +14,7 @@ import type { ScreenProps } from './ScreenProps';
 export function SpotDetailScreen({ route }: ScreenProps<'SpotDetail'>): ReactElement {
   const { t } = useI18n();
   const spot = useSpots().find(({ id }) => id === route.params.spotId);
+  useRefreshToast();
 
   if (!spot) {
     return (

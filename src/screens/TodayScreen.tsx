@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { NoSpotsState } from '../features/conditions/NoSpotsState';
+import { useRefreshToast } from '../features/conditions/useRefreshToast';
 import { useSelectedDay } from '../features/conditions/useSelectedDay';
 import { ForecastStatusText } from '../features/today/ForecastStatusText';
 import { RankedSpotList } from '../features/today/RankedSpotList';
@@ -22,6 +23,7 @@ export function TodayScreen(): ReactElement {
   const [search, setSearch] = useState<SpotSearch | null>(null);
   const spots = useMatchingSpots(search);
   const hasQuery = Boolean(search?.query);
+  useRefreshToast();
 
   return (
     <Screen>

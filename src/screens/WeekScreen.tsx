@@ -1,11 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ForecastAttribution } from '../features/conditions/ForecastAttribution';
 import { NoSpotsState } from '../features/conditions/NoSpotsState';
 import { SpotFilterChips } from '../features/conditions/SpotFilterChips';
 import { useFavouriteIds } from '../features/conditions/useFavourites';
+import { useRefreshToast } from '../features/conditions/useRefreshToast';
 import { WeekDayHeader } from '../features/week/WeekDayHeader';
 import { WeekForecastStatus } from '../features/week/WeekForecastStatus';
 import { WeekRow } from '../features/week/WeekRow';
@@ -15,7 +17,6 @@ import { filterSpots, sortAlongCoast, type SpotFilter } from '../lib/spots/spotF
 import { SPACING } from '../theme/tokens';
 import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export function WeekScreen(): ReactElement {
   const { t } = useI18n();
@@ -27,6 +28,7 @@ export function WeekScreen(): ReactElement {
     () => sortAlongCoast(filterSpots(allSpots, filter, favouriteIds), favouriteIds),
     [allSpots, filter, favouriteIds],
   );
+  useRefreshToast();
 
   return (
     <Screen>

@@ -2,16 +2,11 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useLoadDocument } from '../../hooks/useLoadDocument';
-import { useShowToast } from '../../hooks/useShowToast';
 import { useAreSpotsLoaded, useSpots } from '../../hooks/useSpots';
 import { useStores } from '../../hooks/useStores';
-import { useI18n } from '../../i18n/I18nContext';
-import { buildRefreshToast } from './buildRefreshToast';
 
-/** Loads the cache, refreshes it on launch, resume and reconnect, and reports each run's outcome. */
+/** Loads the cache, and refreshes it on launch, resume and reconnect. */
 export function ForecastMonitor(): null {
-  const localizer = useI18n();
-  const showToast = useShowToast();
   const { device, favourites, forecast } = useStores();
   const spots = useSpots();
   const areSpotsLoaded = useAreSpotsLoaded();
@@ -30,16 +25,6 @@ export function ForecastMonitor(): null {
       void forecast.getState().refresh(spots, favourites.getState().value, 'automatic');
     }
   }, [canRefresh, areFavouritesLoaded, areSpotsLoaded, favourites, forecast, spots]);
-
-  useEffect(
-    () =>
-      forecast.subscribe((state, previousState) => {
-        if (state.lastOutcome === previousState.lastOutcome) return;
-        const toast = buildRefreshToast(localizer, state, device.getState().nowMs);
-        if (toast) showToast(toast);
-      }),
-    [device, forecast, localizer, showToast],
-  );
 
   return null;
 }

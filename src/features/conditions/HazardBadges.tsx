@@ -6,17 +6,25 @@ import { findDiveHazards } from '../../lib/conditions/hazards';
 import { isHazardFree } from '../../lib/conditions/verdict';
 import { Badge } from '../../ui/Badge';
 
+interface HazardBadgesProps {
+  hour: ForecastHour;
+  /** Names the most serious hazard and counts the others. */
+  isCompact?: boolean;
+}
+
 /** Names the hour's hazards, or says that a scored hour lacks the data to rule them out. Use it in a `BadgeRow`. */
-export function HazardBadges({ hour }: { hour: ForecastHour }): ReactElement {
+export function HazardBadges({ hour, isCompact }: HazardBadgesProps): ReactElement {
   const { t } = useI18n();
-  const hazards = findDiveHazards(hour);
-  if (hazards.length === 0 && hour.score !== null && !isHazardFree(hour)) {
+  const labels = findDiveHazards(hour).map((hazard) => t(`conditions.hazard.${hazard}`));
+  if (labels.length === 0 && hour.score !== null && !isHazardFree(hour)) {
     return <Badge tone="fair" label={t('conditions.verdict.incomplete_data')} />;
   }
+  if (isCompact && labels.length > 1)
+    return <Badge tone="poor" label={`${labels[0]} +${labels.length - 1}`} />;
   return (
     <>
-      {hazards.map((hazard) => (
-        <Badge key={hazard} tone="poor" label={t(`conditions.hazard.${hazard}`)} />
+      {labels.map((label) => (
+        <Badge key={label} tone="poor" label={label} />
       ))}
     </>
   );

@@ -10,6 +10,8 @@ import { RADIUS } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 
 const DEFAULT_WIDTH = 104;
+/** Above this the thumbnail file is blurred on a high-density screen. */
+const MAX_THUMBNAIL_WIDTH = 130;
 
 interface SpeciesThumbnailProps {
   /** An id that is not in the catalog, as in a backup from a later release, shows a generic icon. */
@@ -31,7 +33,12 @@ export function SpeciesThumbnail({ speciesId, width = DEFAULT_WIDTH }: SpeciesTh
       style={[styles.tile, { width, height, borderRadius }]}
     >
       {images ? (
-        <Image source={images.thumbnail} recyclingKey={speciesId} contentFit="contain" style={styles.image} />
+        <Image
+          source={width > MAX_THUMBNAIL_WIDTH ? images.plate : images.thumbnail}
+          recyclingKey={speciesId}
+          contentFit="contain"
+          style={styles.image}
+        />
       ) : (
         <Icon name="fish" size={height / 2} color={palette.onPlate} />
       )}

@@ -5,10 +5,20 @@ import { useI18n } from '../../i18n/I18nContext';
 import type { DayOutlook } from '../../lib/conditions/dayOutlook';
 import { findDiveWindow } from '../../lib/conditions/diveWindow';
 import { findHazardPeriods } from '../../lib/conditions/hazardPeriods';
-import { findUncheckedHazards } from '../../lib/conditions/hazards';
+import { findUncheckedHazards, type Hazard } from '../../lib/conditions/hazards';
 import { formatClockRange, getHourStartMs } from '../../lib/time/cyprusTime';
+import type { IconName } from '../../ui/Icon';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
+
+const HAZARD_ICONS: Record<Hazard, IconName> = {
+  thunder: 'weather-lightning',
+  waves: 'waves-arrow-up',
+  gusts: 'weather-windy',
+  drift: 'windsock',
+  current: 'waves-arrow-right',
+  uv: 'white-balance-sunny',
+};
 
 interface DayPlanCardProps {
   outlook: DayOutlook;
@@ -43,7 +53,7 @@ export function DayPlanCard({ outlook, canRecommend }: DayPlanCardProps): ReactE
       {hazardPeriods.map(({ hazard, periods }) => (
         <ListRow
           key={hazard}
-          icon={hazard === 'uv' ? 'white-balance-sunny' : 'alert'}
+          icon={HAZARD_ICONS[hazard]}
           tone={hazard === 'uv' ? 'fair' : 'poor'}
           title={`${t(`conditions.hazard.${hazard}`)} ${periods.map(({ startMs, endMs }) => formatClockRange(startMs, endMs)).join(', ')}`}
           subtitle={t(`spot.hazardAdvice.${hazard}`)}

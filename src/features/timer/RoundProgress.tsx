@@ -29,7 +29,13 @@ export function RoundProgress({ roundCount, currentIndex }: RoundProgressProps):
 }
 
 const useStyles = createStylesHook((palette) => ({
-  row: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.lg },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    marginTop: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
   segment: {
     flex: 1,
     maxWidth: 56,

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../hooks/useStores';
+import type { DayOutlook } from '../../lib/conditions/dayOutlook';
 import { rankSpots } from '../../lib/conditions/ranking';
 import type { Spot } from '../../lib/spots/spot';
 import { getDayOutlook } from '../../store/conditions/getDayOutlook';
@@ -12,6 +13,7 @@ import { SPACING } from '../../theme/tokens';
 import { ListCardSegment } from '../../ui/ListCardSegment';
 import { SkeletonList } from '../../ui/SkeletonList';
 import { ForecastAttribution } from '../conditions/ForecastAttribution';
+import { getSpotRestriction, isRecommendable } from '../conditions/spotRestriction';
 import { ForecastRefreshControl } from './ForecastRefreshControl';
 import { SpotRow } from './SpotRow';
 import { useRankingOptions } from './useRankingOptions';
@@ -22,6 +24,14 @@ interface RankedSpotListProps {
   dayOffset: number;
   header: ReactElement;
   emptyState: ReactElement;
+}
+
+/** The top of the list is a recommendation, so a spot that must not be recommended goes to the end. */
+function compareRestrictedLast(first: DayOutlook, second: DayOutlook): number {
+  return (
+    Number(isRecommendable(getSpotRestriction(second.spot, second.dayStartMs))) -
+    Number(isRecommendable(getSpotRestriction(first.spot, first.dayStartMs)))
+  );
 }
 
 export function RankedSpotList({ spots, dayOffset, header, emptyState }: RankedSpotListProps): ReactElement {
@@ -36,7 +46,10 @@ export function RankedSpotList({ spots, dayOffset, header, emptyState }: RankedS
     const outlooks = spots.map((spot) =>
       getDayOutlook(spot, forecasts[spot.id], rankingOptions.nowMs, dayOffset),
     );
-    return rankSpots(outlooks, rankingOptions).map(({ outlook }) => outlook.spot);
+    return rankSpots(outlooks, rankingOptions)
+      .map(({ outlook }) => outlook)
+      .sort(compareRestrictedLast)
+      .map(({ spot }) => spot);
   }, [isLoaded, spots, forecasts, rankingOptions, dayOffset]);
 
   return (

@@ -24,6 +24,7 @@ import { WindTag } from '../conditions/WindTag';
 import { RestrictionBadge } from '../conditions/RestrictionBadge';
 import { getSpotRestriction, isRecommendable } from '../conditions/spotRestriction';
 import { DayScoreBars } from './DayScoreBars';
+import { NoForecastBadge } from './NoForecastBadge';
 import { SpotDistance } from './SpotDistance';
 
 interface SpotRowProps {
@@ -33,7 +34,6 @@ interface SpotRowProps {
 
 export const SpotRow = memo(function SpotRow({ spot, dayOffset }: SpotRowProps): ReactElement {
   const localizer = useI18n();
-  const { t, formatWaveHeight } = localizer;
   const navigation = useAppNavigation();
   const nowMs = useNowMs();
   const outlook = getDayOutlook(spot, useSpotForecast(spot.id), nowMs, dayOffset);
@@ -63,12 +63,12 @@ export const SpotRow = memo(function SpotRow({ spot, dayOffset }: SpotRowProps):
         <BadgeRow>
           {hour ? (
             <>
-              <HazardBadges hour={hour} />
+              <HazardBadges isCompact hour={hour} />
               <WindTag hour={hour} />
-              <Badge icon="waves" label={formatWaveHeight(hour.waveHeightM)} />
+              <Badge icon="waves" label={localizer.formatWaveHeight(hour.waveHeightM)} />
             </>
           ) : (
-            <Badge label={t('conditions.verdict.no_data')} />
+            <NoForecastBadge spotId={spot.id} />
           )}
           <RestrictionBadge restriction={restriction} />
           <StaleBadge forecast={outlook.forecast} />

@@ -8,16 +8,13 @@ import { isScoredHour } from '../../lib/conditions/forecastHour';
 import { getFreshness, getLatestFetchMs } from '../../lib/forecast/freshness';
 import type { Spot } from '../../lib/spots/spot';
 import { getDayOutlook } from '../../store/conditions/getDayOutlook';
-import { RADIUS } from '../../theme/tokens';
-import { Skeleton } from '../../ui/Skeleton';
 import { NoForecastCard } from '../conditions/NoForecastCard';
 import { getSpotRestriction, isRecommendable } from '../conditions/spotRestriction';
 import { StaleNotice } from '../conditions/StaleNotice';
 import { BestWindowCard } from './BestWindowCard';
 import { NoWindowCard } from './NoWindowCard';
+import { SummarySkeleton } from './SummarySkeleton';
 import { useRankingOptions } from './useRankingOptions';
-
-const CARD_HEIGHT = 136;
 
 interface TodaySummaryProps {
   spots: readonly Spot[];
@@ -42,7 +39,7 @@ export function TodaySummary({ spots, dayOffset }: TodaySummaryProps): ReactElem
   const bestWindow = findBestWindow(openOutlooks, rankingOptions);
   const fetchedAtMs = bestWindow?.outlook.forecast?.fetchedAtMs ?? getLatestFetchMs(forecasts);
 
-  if (!bestWindow && (!isLoaded || progress)) return <Skeleton height={CARD_HEIGHT} radius={RADIUS.card} />;
+  if (!bestWindow && (!isLoaded || progress)) return <SummarySkeleton />;
   if (fetchedAtMs === null || !outlooks.some(({ hours }) => hours.some(isScoredHour))) {
     return (
       <NoForecastCard

@@ -30,7 +30,7 @@ export const conditions = {
     rain: 'May still be murky after heavy rain',
     waves_and_rain: 'May still be murky after %{height} waves and heavy rain',
   },
-  stale: { title: 'Stale forecast', body: 'Last updated %{time}. The sea may have changed.' },
+  stale: { title: 'Stale forecast', body: 'From %{time}. Check the sea yourself.' },
   missing: {
     title: 'Connect to update',
     expired: 'The saved forecast is over 7 days old, so scores are hidden.',

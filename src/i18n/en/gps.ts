@@ -49,5 +49,5 @@ export const gps = {
   nearBeach: 'Swimming area nearby',
   nearBeachHint: 'Beach %{position}. No fishing inside the buoys.',
   legal: 'Legal here now',
-  legalHint: 'Until %{time} · Keep clear of swimming areas and nets',
+  legalHint: 'At your position, until %{time} · Keep clear of swimming areas and nets',
 };

@@ -8,10 +8,10 @@ export const spot = {
   noHazards: 'No hazards forecast',
   uncheckedHazards: 'No data to rule out',
   hazardAdvice: {
-    thunder: 'Leave the water at the first thunder.',
-    waves: 'Getting in and out over rocks is dangerous.',
+    thunder: 'Stay out of the water.',
+    waves: 'Entry and exit over rocks are dangerous.',
     gusts: 'Boats struggle to see you and your buoy.',
-    drift: 'The wind pushes you and your buoy out to sea.',
+    drift: 'The wind pushes you out to sea.',
     current: "You can't swim against it for long.",
     uv: 'Cover your neck and face, and drink water.',
   },

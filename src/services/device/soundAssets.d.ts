@@ -1,5 +1,0 @@
-declare module '*.wav' {
-  /** The Metro asset id. */
-  const assetId: number;
-  export default assetId;
-}
