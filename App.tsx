@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -11,15 +11,15 @@ import { StoresContext } from './src/hooks/useStores';
 import type { Services } from './src/services/Services';
 import { AppearanceProvider } from './src/shell/AppearanceProvider';
 import { AppShell } from './src/shell/AppShell';
-import { createStores } from './src/store/stores';
+import type { Stores } from './src/store/stores';
 
 interface AppProps {
   services: Services;
+  stores: Stores;
   components: PlatformComponents;
 }
 
-export function App({ services, components }: AppProps): ReactElement {
-  const [stores] = useState(() => createStores(services));
+export function App({ services, stores, components }: AppProps): ReactElement {
   return (
     <ServicesContext value={services}>
       <StoresContext value={stores}>

@@ -27,6 +27,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: '1',
     config: { usesNonExemptEncryption: false },
+    // Lets zone alerts, trip reminders and timer cues through a Focus mode.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: APPLICATION_ID,
@@ -55,6 +57,8 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    // An app built with the iOS 27 SDK terminates at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['en', 'el'] }],
     [
       'expo-location',

@@ -122,6 +122,16 @@ describe('a running trip', () => {
     ]);
   });
 
+  it('notifies after Android has unmounted the app', async () => {
+    const services = await renderRunningTrip();
+    await applyChange(() => services.lifecycle.setForeground(false));
+    screen.unmount();
+
+    await applyChange(() => services.location.setPosition(POSITIONS.zenobiaWreck));
+
+    expect(services.notifier.getDelivered()).toMatchObject([{ title: 'Inside wreck reserve' }]);
+  });
+
   it('retries a failed zone notification on the next fix', async () => {
     const services = await renderRunningTrip();
     services.notifier.shouldFail = true;

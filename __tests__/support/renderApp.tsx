@@ -5,10 +5,14 @@ import { createFakeServices, type FakeServices } from '../../dev/fakes/createFak
 import type { Settings } from '../../src/lib/settings/settings';
 import { createDocumentRepository } from '../../src/storage/documentRepository';
 import { SETTINGS_DOCUMENT } from '../../src/storage/settingsDocument';
+import { startStores } from '../../src/store/stores';
 import { FAKE_COMPONENTS } from './fakeComponents';
 
 /** Long enough for pending promises and a few animation frames. */
 const SETTLE_MS = 50;
+
+/** Ends what the previous launch left running outside React, as the death of its process would. */
+let stopPreviousStores: (() => void) | undefined;
 
 /** Advances timers and the fake clock, and applies the resulting renders. */
 export async function advanceTime(durationMs = SETTLE_MS) {
@@ -23,7 +27,10 @@ export async function applyChange(change: () => unknown) {
 
 /** Starts the app on whatever `services.storage` holds. */
 export async function launchApp(services: FakeServices) {
-  render(<App services={services} components={FAKE_COMPONENTS} />);
+  stopPreviousStores?.();
+  const { stores, stopStores } = startStores(services);
+  stopPreviousStores = stopStores;
+  render(<App services={services} stores={stores} components={FAKE_COMPONENTS} />);
   await advanceTime();
   await advanceTime();
 }

@@ -39,5 +39,5 @@ export function BrowserApp({ parameters }: { parameters: PreviewParameters }): R
     return () => clearInterval(timer);
   }, [simulator]);
 
-  return simulator && <App services={simulator.services} components={COMPONENTS} />;
+  return simulator && <App services={simulator.services} stores={simulator.stores} components={COMPONENTS} />;
 }

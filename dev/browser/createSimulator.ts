@@ -1,5 +1,6 @@
 import type { HttpFetch } from '../../src/services/HttpFetch';
 import type { Services } from '../../src/services/Services';
+import { startStores, type Stores } from '../../src/store/stores';
 import type { FakeNetwork } from '../fakes/createFakeNetwork';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import type { PreviewParameters } from '../previewParameters';
@@ -19,6 +20,7 @@ export interface Simulator {
   fakes: FakeServices;
   /** What the app receives: the fakes, some of them with a visible or audible effect added. */
   services: Services;
+  stores: Stores;
   isForecastLive: boolean;
 }
 
@@ -61,5 +63,5 @@ export async function createSimulator(parameters: PreviewParameters): Promise<Si
     shareSheet: createBrowserShareSheet(fakes.shareSheet),
     sounds: createBrowserSounds(fakes.sounds),
   };
-  return { fakes, services, isForecastLive };
+  return { fakes, services, stores: startStores(services).stores, isForecastLive };
 }

@@ -50,6 +50,7 @@ export function createFakeNotifier(clock: Clock): FakeNotifier {
   }
 
   const notifier: FakeNotifier = {
+    capacity: MAX_PENDING_COUNT,
     isPermitted: true,
     permissionRequestCount: 0,
     shouldFail: false,

@@ -65,6 +65,8 @@ export function createFakeServices(options: FakeServicesOptions = {}): FakeServi
     position: options.position,
   });
   return {
+    // The simulated phone has no system dialogs.
+    appearance: { setColorScheme: () => undefined },
     appInfo: createFakeAppInfo(options.deviceLanguage),
     backgroundLocation: createFakeBackgroundLocation(location, lifecycle),
     clock,

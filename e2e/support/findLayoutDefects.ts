@@ -17,7 +17,9 @@ export function findLayoutDefects(minTargetSize: number): string[] {
       defects.push(`Target is ${offsetWidth}x${offsetHeight}: ${label}`);
   }
   for (const text of listVisibleElements('div[dir="auto"], h1')) {
-    if (text.scrollWidth > text.clientWidth + 1) defects.push(`Clipped text: ${text.innerText}`);
+    const hasEllipsis = getComputedStyle(text).textOverflow === 'ellipsis';
+    if (!hasEllipsis && text.scrollWidth > text.clientWidth + 1)
+      defects.push(`Clipped text: ${text.innerText}`);
   }
   return defects;
 }

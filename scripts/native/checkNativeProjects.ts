@@ -22,6 +22,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
 /** The development client adds the local network key, and removes it from release builds. */
 const EXPECTED_IOS_USAGE_KEYS = ['NSLocalNetworkUsageDescription', 'NSLocationWhenInUseUsageDescription'];
 /** expo-task-manager always adds `fetch`. */
+const EXPECTED_IOS_ENTITLEMENTS = ['com.apple.developer.usernotifications.time-sensitive'];
 const EXPECTED_IOS_BACKGROUND_MODES = ['fetch', 'location'];
 
 function findSortedMatches(text: string, pattern: RegExp): string[] {
@@ -59,7 +60,9 @@ function checkIosProject(directory: string): void {
 
   assert.deepEqual(findSortedMatches(infoPlist, /<key>(\w+UsageDescription)</g), EXPECTED_IOS_USAGE_KEYS);
   assert.deepEqual(findSortedMatches(backgroundModesXml, /<string>(.*?)</g), EXPECTED_IOS_BACKGROUND_MODES);
-  assert.doesNotMatch(readFileSync(join(directory, 'Bounatsa.entitlements'), 'utf8'), /<key>/);
+  assert.match(infoPlist, /UIApplicationSceneManifest/);
+  const entitlements = readFileSync(join(directory, 'Bounatsa.entitlements'), 'utf8');
+  assert.deepEqual(findSortedMatches(entitlements, /<key>(.*?)</g), EXPECTED_IOS_ENTITLEMENTS);
   assert.match(
     readFileSync(join(directory, 'Supporting/el.lproj/InfoPlist.strings'), 'utf8'),
     /\p{Script=Greek}/u,

@@ -35,7 +35,12 @@ export function RootNavigator(): ReactElement {
         {isSafetyAcknowledged ? (
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
-            <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
+            <Stack.Screen
+              name="SpotDetail"
+              component={SpotDetailScreen}
+              // From iOS 26 a swipe anywhere goes back, which would compete with the chart scrubber.
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen name="Week" component={WeekScreen} />
             <Stack.Screen name="OwnSpots" component={OwnSpotsScreen} />
             <Stack.Screen name="OwnSpotForm" component={OwnSpotFormScreen} />

@@ -14,8 +14,10 @@ export interface PendingNotification {
   channel: NotificationChannel;
 }
 
-/** Local notifications. iOS keeps at most 64 pending. */
+/** Local notifications. */
 export interface Notifier {
+  /** How many the system is sure to deliver while the app stays in the background. */
+  capacity: number;
   /** Prompts if the system still allows it. Resolves to whether notifications are permitted. */
   requestPermission(): Promise<boolean>;
   /** Creates or renames the Android channels. Call it before scheduling and after a language change. */

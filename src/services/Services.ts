@@ -13,10 +13,12 @@ import type { Notifier } from './Notifier';
 import type { ScreenWakeLock } from './ScreenWakeLock';
 import type { ShareSheet } from './ShareSheet';
 import type { SoundPlayer } from './SoundPlayer';
+import type { SystemAppearance } from './SystemAppearance';
 import type { SystemLinks } from './SystemLinks';
 
 /** Everything that the app needs from the phone. An entry point passes the implementations to `App`. */
 export interface Services {
+  appearance: SystemAppearance;
   appInfo: AppInfo;
   backgroundLocation: BackgroundLocation;
   clock: Clock;

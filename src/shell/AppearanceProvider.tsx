@@ -1,4 +1,4 @@
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { useServices } from '../hooks/useServices';
@@ -8,15 +8,19 @@ import { createLocalizer } from '../i18n/localizer';
 import { PALETTES } from '../theme/palettes';
 import { ThemeContext } from '../theme/ThemeContext';
 
+const COLOR_SCHEMES = { system: 'unspecified', light: 'light', dark: 'dark', sunlight: 'light' } as const;
+
 /** Provides the palette, language and units that the settings select. */
 export function AppearanceProvider({ children }: PropsWithChildren): ReactElement {
-  const { appInfo } = useServices();
+  const { appearance, appInfo } = useServices();
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = useSetting('theme');
   const language = useSetting('language');
   const nameLanguage = useSetting('nameLanguage');
   const units = useSetting('units');
   const windUnit = useSetting('windUnit');
+
+  useEffect(() => appearance.setColorScheme(COLOR_SCHEMES[theme]), [appearance, theme]);
 
   const localizer = useMemo(
     () => createLocalizer({ language, nameLanguage, units, windUnit }, appInfo.getDeviceLanguage()),

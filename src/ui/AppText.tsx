@@ -35,6 +35,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={maxScale}
+      // Unlike View, the native Text does not read `aria-live`.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[
         {
           fontFamily: FONT_FAMILIES[face ?? defaultFace],

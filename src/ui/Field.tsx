@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../theme/ThemeContext';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -15,6 +16,7 @@ export interface FieldProps {
 /** The label, hint and error around a form control. */
 export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>): ReactElement {
   const palette = usePalette();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText variant="caption" face="semibold" isMuted>
@@ -22,7 +24,7 @@ export function Field({ label, hint, error, children }: PropsWithChildren<FieldP
       </AppText>
       {children}
       {error !== undefined && (
-        <AppText variant="caption" role="alert" aria-live="polite" color={palette.poor.text}>
+        <AppText variant="caption" role="alert" color={palette.poor.text}>
           {error}
         </AppText>
       )}

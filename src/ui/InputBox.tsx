@@ -70,7 +70,7 @@ const useStyles = createStylesHook((palette) => ({
   invalid: { borderColor: palette.poor.solid, outlineColor: palette.poor.solid },
   input: {
     flex: 1,
-    minWidth: 0,
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET + 2,
     paddingVertical: SPACING.md,
     paddingRight: SPACING.sm,

@@ -25,6 +25,9 @@ export function ListCardSegment({ isFirst, isLast, testID, children }: ListCardS
 const useStyles = createStylesHook((palette) => ({
   segment: {
     overflow: 'hidden',
+    // Android hides the children of a clipped view when one of its border widths becomes undefined.
+    borderTopWidth: 0,
+    borderBottomWidth: 0,
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: palette.border,

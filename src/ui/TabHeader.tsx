@@ -16,7 +16,7 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps): ReactEl
   return (
     <HeaderBar>
       <View style={styles.text}>
-        <AppText variant="title" role="heading" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText variant="title" role="heading" maxFontSizeMultiplier={1}>
           {title}
         </AppText>
         {subtitle !== undefined && (

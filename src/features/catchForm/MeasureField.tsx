@@ -57,6 +57,7 @@ export function MeasureField({ name, nextName, label, hint, onEdit }: MeasureFie
       onBlur={() => value !== '' && trigger(name)}
       inputMode="decimal"
       enterKeyHint={nextName ? 'next' : 'done'}
+      inputAccessoryViewButtonLabel={t(nextName ? 'common.next' : 'common.done')}
       submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
       onSubmitEditing={nextName && (() => setFocus(nextName))}
       maxLength={MAX_TEXT_LENGTH}

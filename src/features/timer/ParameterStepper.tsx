@@ -73,6 +73,7 @@ export function ParameterStepper({ control, parameter, emptyHint }: ParameterSte
               isInvalid={fieldState.invalid}
               inputMode="numeric"
               returnKeyType="done"
+              inputAccessoryViewButtonLabel={t('common.done')}
               maxLength={MAX_DIGIT_COUNT}
               maxFontSizeMultiplier={1.2}
               selectTextOnFocus

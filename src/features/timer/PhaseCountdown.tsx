@@ -41,7 +41,7 @@ export function PhaseCountdown({ phase, nextPhase, isPaused }: PhaseCountdownPro
       />
       <AppText
         variant="heading"
-        aria-live="assertive"
+        aria-live="polite"
         color={colors.text}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
       >

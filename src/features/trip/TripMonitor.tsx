@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useLoadDocument } from '../../hooks/useLoadDocument';
@@ -9,7 +8,6 @@ import { useGpsCheck } from '../zones/useGpsCheck';
 export function TripMonitor(): null {
   const { trip } = useStores();
   useLoadDocument(trip);
-  useEffect(() => trip.getState().startMonitoring(), [trip]);
   useGpsCheck(useStore(trip, (state) => state.trip !== null));
   return null;
 }

@@ -6,6 +6,7 @@ export const common = {
   edit: 'Επεξεργασία',
   delete: 'Διαγραφή',
   undo: 'Αναίρεση',
+  next: 'Επόμενο',
   done: 'Τέλος',
   share: 'Κοινοποίηση',
   retry: 'Δοκιμάστε ξανά',

@@ -6,6 +6,7 @@ export const common = {
   edit: 'Edit',
   delete: 'Delete',
   undo: 'Undo',
+  next: 'Next',
   done: 'Done',
   share: 'Share',
   retry: 'Try again',

@@ -7,8 +7,8 @@ import type { TimerCue } from './timerCue';
 
 const WARNING_LEAD_S = 10;
 
-/** iOS keeps 64 pending notifications. The other 4 are reserved for a trip. */
-const MAX_NOTIFICATION_COUNT = 60;
+/** Reserved for a trip's reminders and alerts. */
+const TRIP_NOTIFICATION_COUNT = 4;
 /** A notification that is due sooner can be in the past by the time the system receives it. */
 const MIN_NOTIFICATION_LEAD_MS = 2 * millisecondsInSecond;
 
@@ -42,14 +42,14 @@ export function getCueTimeMs(session: ActiveSession, event: CueEvent): number {
   return session.originMs + event.atS * millisecondsInSecond;
 }
 
-/** The cues to schedule as notifications. 20 rounds have 61, so their first warning is omitted. */
-export function listNotificationCues(session: ActiveSession, nowMs: number): CueEvent[] {
+/** The cues to schedule as notifications. To fit the notifier's `capacity`, the earliest warnings are omitted. */
+export function listNotificationCues(session: ActiveSession, nowMs: number, capacity: number): CueEvent[] {
   if (!isSessionRunning(session)) return [];
 
   const events = buildCueEvents(session.table.rounds).filter(
     (event) => getCueTimeMs(session, event) >= nowMs + MIN_NOTIFICATION_LEAD_MS,
   );
-  const excessCount = Math.max(0, events.length - MAX_NOTIFICATION_COUNT);
+  const excessCount = Math.max(0, events.length + TRIP_NOTIFICATION_COUNT - capacity);
   const omittedEvents = events.filter((event) => event.cue === 'warning').slice(0, excessCount);
   return events.filter((event) => !omittedEvents.includes(event));
 }

@@ -1,9 +1,13 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import type { AppLifecycle } from '../AppLifecycle';
 import type { NotificationChannel, Notifier } from '../Notifier';
 import { CHANNEL_DEFINITIONS, NOTIFICATION_CHANNELS } from './notificationChannels';
 
+const IOS_PENDING_LIMIT = 64;
+/** Android discards further notifications while an app shows 50, or about this many on some phones. */
+const ANDROID_DISPLAYED_LIMIT = 25;
 const DEFAULT_CHANNEL: NotificationChannel = 'trip';
 
 /** iOS has no channels, so the channel also travels in the content's data. */
@@ -21,7 +25,14 @@ function buildContent(
   body: string | undefined,
 ): Notifications.NotificationContentInput {
   const { soundFile, vibrationPatternMs } = CHANNEL_DEFINITIONS[channel];
-  return { title, body, data: { channel }, sound: soundFile ?? true, vibrate: vibrationPatternMs };
+  return {
+    title,
+    body,
+    data: { channel },
+    sound: soundFile ?? true,
+    vibrate: vibrationPatternMs,
+    interruptionLevel: 'timeSensitive',
+  };
 }
 
 async function registerChannel(channel: NotificationChannel, name: string): Promise<void> {
@@ -31,8 +42,8 @@ async function registerChannel(channel: NotificationChannel, name: string): Prom
     importance: Notifications.AndroidImportance.HIGH,
     // An absent `sound` key selects the default sound, whereas an empty value silences the channel.
     ...(definition.soundFile && { sound: definition.soundFile }),
-    // The alarm stream is audible with the ringer muted, like the cues that the app plays in the foreground.
-    ...(definition.isTimerCue && { audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM } }),
+    // The alarm stream is audible with the ringer muted.
+    audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
     enableVibrate: true,
     vibrationPattern: definition.vibrationPatternMs,
     showBadge: false,
@@ -66,6 +77,7 @@ export function createDeviceNotifier(lifecycle: AppLifecycle): Notifier {
   });
 
   return {
+    capacity: Platform.OS === 'ios' ? IOS_PENDING_LIMIT : ANDROID_DISPLAYED_LIMIT,
     async requestPermission() {
       const current = await Notifications.getPermissionsAsync();
       if (current.granted || !current.canAskAgain) return current.granted;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Appearance } from 'react-native';
 
 import type { Services } from '../Services';
 import { createDeviceAppInfo } from './createDeviceAppInfo';
@@ -20,6 +21,7 @@ import { createDeviceWakeLock } from './createDeviceWakeLock';
 export function createDeviceServices(): Services {
   const lifecycle = createDeviceLifecycle();
   return {
+    appearance: Appearance,
     appInfo: createDeviceAppInfo(),
     backgroundLocation: createDeviceBackgroundLocation(),
     clock: { getNowMs: () => Date.now() },

@@ -33,7 +33,7 @@ export function createCueScheduler(
     const t = getTranslate();
     const { rounds } = session.table;
     return areAllFulfilled(
-      listNotificationCues(session, clock.getNowMs()).map((event) => {
+      listNotificationCues(session, clock.getNowMs(), notifier.capacity).map((event) => {
         const { cue, roundIndex } = event;
         const { holdS, recoveryS } = rounds[roundIndex];
         const duration = formatTimerDuration(cue === 'hold' ? holdS : recoveryS);

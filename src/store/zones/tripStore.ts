@@ -82,10 +82,13 @@ export function createTripStore(
 
     /** JavaScript timers do not run while the screen is locked, so each fix also checks for the end of the trip. */
     async function handleBackgroundFix(fix: LocationFix): Promise<void> {
+      // The system can restart the task in a process that has never shown a screen.
+      if (!settings.getState().isLoaded) await settings.getState().load();
+      if (!get().isLoaded) await get().load();
       await get().synchronizeTrip();
       await mutex.runExclusive(async () => {
         if (get().trip) await backgroundCheck.checkFix(fix);
-        else if (get().isLoaded) await releaseDeviceResources();
+        else await releaseDeviceResources();
       });
     }
 

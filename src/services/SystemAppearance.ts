@@ -1,0 +1,4 @@
+export interface SystemAppearance {
+  /** Applies to system dialogs that the app opens. `unspecified` follows the phone. */
+  setColorScheme(colorScheme: 'light' | 'dark' | 'unspecified'): void;
+}
