@@ -40,6 +40,12 @@ describe('serializeCatchCsv', () => {
     },
   );
 
+  it('escapes a spot name and an unlisted species id in every row', () => {
+    const overrides = { speciesId: '@a,b', spotName: { en: '=Reef, "north"', el: '' } };
+    const expectedRow = { species: "'@a,b", spot: `'=Reef, "north"` };
+    expect(parseRows(serializeFixtures([overrides, overrides]))).toMatchObject([expectedRow, expectedRow]);
+  });
+
   it('omits coordinates by default', () => {
     expect(serializeFixtures([{ position: POSITION }])).not.toMatch(/latitude|34\./);
   });

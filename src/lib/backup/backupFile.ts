@@ -76,6 +76,7 @@ export function parseBackup(fileText: string): ParsedBackup {
   if (!header.success) return { error: { code: 'not_a_backup' } };
   if (header.data.version > BACKUP_VERSION) return { error: { code: 'newer_version' } };
 
-  const { data: backup, error } = backupSchema.safeParse(json);
+  // Compiled here, not at import, so that app launch does not include it.
+  const { data: backup, error } = z.compile(backupSchema).safeParse(json);
   return error ? { error: { code: 'invalid_value', path: error.issues[0].path.join('.') } } : { backup };
 }

@@ -20,12 +20,17 @@ function getClockChangeMs(year: number, monthIndex: number): number {
   return lastDayMs - new Date(lastDayMs).getUTCDay() * millisecondsInDay;
 }
 
+const summerTimeByYear: Record<number, { startMs: number; endMs: number }> = {};
+
 /** The EU summer time rule. It is computed because time zone support in Hermes depends on the platform. */
 export function getCyprusOffsetMs(timeMs: number): number {
   const year = new Date(timeMs).getUTCFullYear();
-  const isSummerTime =
-    timeMs >= getClockChangeMs(year, MARCH_INDEX) && timeMs < getClockChangeMs(year, OCTOBER_INDEX);
-  return isSummerTime ? SUMMER_OFFSET_MS : STANDARD_OFFSET_MS;
+  summerTimeByYear[year] ??= {
+    startMs: getClockChangeMs(year, MARCH_INDEX),
+    endMs: getClockChangeMs(year, OCTOBER_INDEX),
+  };
+  const { startMs, endMs } = summerTimeByYear[year];
+  return timeMs >= startMs && timeMs < endMs ? SUMMER_OFFSET_MS : STANDARD_OFFSET_MS;
 }
 
 /** A Date whose UTC fields equal the Cyprus wall clock. */
