@@ -8,7 +8,7 @@ import { FORECAST_FIELDS, type Measurements, type SpotForecast } from '../../src
 import type { Spot } from '../../src/lib/spots/spot';
 
 /** Cyprus midnight on 10 July 2027. Legal hours at the fixture spot are 05:43 to 20:03. */
-export const FIXTURE_DAY_START_MS = Date.parse('2027-07-10T00:00:00+03:00');
+const FIXTURE_DAY_START_MS = Date.parse('2027-07-10T00:00:00+03:00');
 
 /** Scores 96. The wind is onshore at the fixture spot, where each km/h costs 1.12 points. */
 const CALM_MEASUREMENTS: Measurements = {

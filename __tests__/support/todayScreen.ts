@@ -10,7 +10,7 @@ import type { HourlyOverrides } from '../../dev/fakes/forecast/buildSampleBody';
 import { advanceTime, applyChange, pressButton, typeText } from './renderApp';
 
 /** Scores 96 at every spot and hour, without hazards. */
-export const CALM_WEATHER: HourlyOverrides = {
+const CALM_WEATHER: HourlyOverrides = {
   wave_height: 0,
   swell_wave_height: 0,
   wind_speed_10m: 0,

@@ -12,7 +12,7 @@ export interface FakePosition {
   accuracyM?: number | null;
 }
 
-export const DEFAULT_ACCURACY_M = 8;
+const DEFAULT_ACCURACY_M = 8;
 export const DEFAULT_POSITION: FakePosition = { lat: 34.64638, lon: 32.73502, accuracyM: DEFAULT_ACCURACY_M };
 
 export interface FakeLocation extends LocationProvider {

@@ -19,7 +19,7 @@ export function describeRelativePosition(
   });
 }
 
-export function describeCautionZone({ name, type }: Zone, { t, nameLanguage }: Localizer): string {
+function describeCautionZone({ name, type }: Zone, { t, nameLanguage }: Localizer): string {
   return `${name[nameLanguage]} · ${t(`zones.cautionReason.${type === 'firing_range' ? 'firing' : 'ban'}`)}`;
 }
 

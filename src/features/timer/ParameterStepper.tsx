@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   text: { flexGrow: 1, maxWidth: '100%' },
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  inputBox: { width: 80 },
+  inputBox: { width: 88 },
   input: { paddingLeft: 0, paddingRight: 0, textAlign: 'center', fontFamily: FONT_FAMILIES.semibold },
   unit: { paddingRight: SPACING.sm },
 });
