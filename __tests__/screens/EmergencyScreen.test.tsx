@@ -50,7 +50,7 @@ describe('emergency calls', () => {
 
   it('calls and shows the position when every storage call fails', async () => {
     const services = createFakeServices({ isConnected: false, position: OFF_PROTARAS });
-    for (const method of ['getAllKeys', 'getItem', 'setItem', 'multiSet', 'removeItem'] as const) {
+    for (const method of ['getAllKeys', 'getItem', 'setItem', 'removeItem'] as const) {
       services.storage[method] = () =>
         Promise.reject<never>(new Error(`Injected storage failure: method=${method}`));
     }

@@ -115,6 +115,14 @@ describe('search and filters', () => {
     expect(screen.getByText('Kourion')).toBeOnTheScreen();
   });
 
+  it.each(['Larnaca', 'λαρνακα'])('finds the spots of a region by typing %s', async (query) => {
+    await renderApp(createServicesWithWeather());
+
+    await searchSpots(query);
+
+    expect(screen.getByText('8 spots · 09:00')).toBeOnTheScreen();
+  });
+
   it('limits the list to a region', async () => {
     await renderApp(createServicesWithWeather());
     await pressButton('Search and filter spots');

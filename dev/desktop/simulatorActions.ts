@@ -35,7 +35,7 @@ export function setForecastScenario({ fetch }: FakeServices, scenario: ForecastS
 
 export async function eraseStorage({ storage }: FakeServices): Promise<void> {
   // The app runs until the frame reloads, and must not write in the meantime.
-  storage.multiSet = async () => undefined;
+  storage.setItem = async () => undefined;
   const keys = await storage.getAllKeys();
   await Promise.all(keys.map((key) => storage.removeItem(key)));
 }

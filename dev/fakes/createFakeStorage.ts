@@ -1,4 +1,4 @@
-import type { KeyValueStorage, StorageEntry } from '../../src/services/KeyValueStorage';
+import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
 import { countBytes } from './countBytes';
 
 /** Android writes a larger value but cannot read it back. */
@@ -17,13 +17,6 @@ export interface FakeStorage extends KeyValueStorage {
 export function createFakeStorage(capacityBytes = DEFAULT_CAPACITY_BYTES): FakeStorage {
   const writtenBytesByKey = new Map<string, number>();
 
-  function assertCapacity(entries: readonly StorageEntry[]): void {
-    const bytesByKey = new Map(writtenBytesByKey);
-    entries.forEach(([key, value]) => bytesByKey.set(key, countBytes(value)));
-    const totalBytes = [...bytesByKey.values()].reduce((sum, byteCount) => sum + byteCount, 0);
-    if (totalBytes > capacityBytes) throw new Error(`Database is full: totalBytes=${totalBytes}`);
-  }
-
   const storage: FakeStorage = {
     entries: new Map(),
     shouldFailRead: () => false,
@@ -37,15 +30,14 @@ export function createFakeStorage(capacityBytes = DEFAULT_CAPACITY_BYTES): FakeS
       }
       return value;
     },
-    setItem: (key, value) => storage.multiSet([[key, value]]),
-    async multiSet(entries) {
-      const failedEntry = entries.find(([key]) => storage.shouldFailWrite(key));
-      if (failedEntry) throw new Error(`Injected write failure: key=${failedEntry[0]}`);
-      assertCapacity(entries);
-      for (const [key, value] of entries) {
-        storage.entries.set(key, value);
-        writtenBytesByKey.set(key, countBytes(value));
-      }
+    async setItem(key, value) {
+      if (storage.shouldFailWrite(key)) throw new Error(`Injected write failure: key=${key}`);
+      const valueBytes = countBytes(value);
+      const bytesByKey = new Map(writtenBytesByKey).set(key, valueBytes);
+      const totalBytes = [...bytesByKey.values()].reduce((sum, byteCount) => sum + byteCount, 0);
+      if (totalBytes > capacityBytes) throw new Error(`Database is full: totalBytes=${totalBytes}`);
+      storage.entries.set(key, value);
+      writtenBytesByKey.set(key, valueBytes);
     },
     async removeItem(key) {
       if (storage.shouldFailWrite(key)) throw new Error(`Injected write failure: key=${key}`);

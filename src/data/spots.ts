@@ -420,7 +420,7 @@ export const SPOTS: readonly Spot[] = [
     coastBearingDeg: 145,
     exposure: 'south',
     depthMaxM: 20,
-    note: { en: 'Agia Napa marina is to the west.', el: 'Η μαρίνα Αγίας Νάπας βρίσκεται δυτικά.' },
+    note: { en: 'Ayia Napa marina is to the west.', el: 'Η μαρίνα Αγίας Νάπας βρίσκεται δυτικά.' },
   },
   {
     id: 'fam-04',

@@ -86,7 +86,7 @@ const DARK: Palette = {
   accent: { solid: '#4dabf7', onSolid: '#0b1622', soft: '#153a58', text: '#74c0fc' },
   good: { solid: '#44c585', onSolid: '#0b1622', soft: '#143d30', text: '#72dfa8' },
   fair: { solid: '#f2b134', onSolid: '#0b1622', soft: '#42341a', text: '#ffd483' },
-  poor: { solid: '#ff7b72', onSolid: '#0b1622', soft: '#48222a', text: '#ffa39c' },
+  poor: { solid: '#d92d2d', onSolid: '#ffffff', soft: '#48222a', text: '#ffa39c' },
   invasive: { solid: '#c9a2f2', onSolid: '#0b1622', soft: '#352a55', text: '#dabfff' },
 };
 

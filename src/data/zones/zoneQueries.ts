@@ -3,9 +3,15 @@ import { toCoastInterval } from '../../lib/coast/coastStretch';
 import type { Coordinates } from '../../lib/geo/coordinates';
 import { createSpatialIndex } from '../../lib/geo/spatialIndex';
 import type { Spot } from '../../lib/spots/spot';
+import type { SpotRestriction } from '../../lib/spots/spotRestriction';
 import { isCoastCovered, type GpsCheckData } from '../../lib/zones/evaluateGpsCheck';
 import { isZoneInForce, type Zone } from '../../lib/zones/zone';
-import { createZoneIndex, findContainingZones, type ZoneIndex } from '../../lib/zones/zoneIndex';
+import {
+  createZoneIndex,
+  findZonesWithin,
+  type ZoneIndex,
+  type ZoneProximity,
+} from '../../lib/zones/zoneIndex';
 import { COASTLINE } from '../coastline';
 import { RULE_PARAMS } from '../ruleParams';
 import { BATHING_BEACHES, BATHING_SEASON } from './bathingBeaches';
@@ -19,7 +25,8 @@ let gpsCheckData: GpsCheckData | undefined;
 
 export type SpotPosition = Pick<Spot, 'lat' | 'lon' | 'isOwn'>;
 
-const containingZonesBySpot = new WeakMap<SpotPosition, Zone[]>();
+const proximitiesBySpot = new WeakMap<SpotPosition, ZoneProximity[]>();
+const coverageBySpot = new WeakMap<SpotPosition, boolean>();
 
 export function getCoastIndex(): CoastIndex {
   const [[mainIslandRing]] = COASTLINE.coordinates;
@@ -50,14 +57,22 @@ export function getWaterPosition(spot: SpotPosition): Coordinates {
   return location ? snapToWater(spot, location, Infinity) : spot;
 }
 
-/** The zones that contain `spot` in any season, closed before caution. Computed once for each spot object. */
-export function listSpotZones(spot: SpotPosition): readonly Zone[] {
-  let zones = containingZonesBySpot.get(spot);
-  if (!zones) {
-    zones = findContainingZones(getZoneIndex(), getWaterPosition(spot));
-    containingZonesBySpot.set(spot, zones);
+/** The zones that `spot` is in, or within the uncertainty of, in any season. Computed once for each spot object. */
+function listSpotProximities(spot: SpotPosition): readonly ZoneProximity[] {
+  let proximities = proximitiesBySpot.get(spot);
+  if (!proximities) {
+    const index = getZoneIndex();
+    proximities = findZonesWithin(index, getWaterPosition(spot), index.maxUncertaintyM).filter(
+      ({ zone, distanceM }) => distanceM <= zone.uncertaintyM,
+    );
+    proximitiesBySpot.set(spot, proximities);
   }
-  return zones;
+  return proximities;
+}
+
+/** The zones that contain `spot` in any season, closed before caution. */
+export function listSpotZones(spot: SpotPosition): readonly Zone[] {
+  return listSpotProximities(spot).flatMap(({ zone, distanceM }) => (distanceM === 0 ? zone : []));
 }
 
 /** The zone in force at `spot`, closed before caution. */
@@ -68,6 +83,19 @@ export function findSpotZone(spot: SpotPosition, timeMs: number): Zone | undefin
 /** Every bundled spot lies on the covered coast, so only an own spot can lack zone data. */
 export function hasZoneData(spot: SpotPosition): boolean {
   if (!spot.isOwn) return true;
-  const location = locateOnCoast(getCoastIndex(), spot);
-  return location !== null && isCoastCovered(getGpsCheckData(), location);
+  let isCovered = coverageBySpot.get(spot);
+  if (isCovered === undefined) {
+    const location = locateOnCoast(getCoastIndex(), spot);
+    isCovered = location !== null && isCoastCovered(getGpsCheckData(), location);
+    coverageBySpot.set(spot, isCovered);
+  }
+  return isCovered;
+}
+
+export function getSpotRestriction(spot: SpotPosition, timeMs: number): SpotRestriction {
+  const proximities = listSpotProximities(spot).filter(({ zone }) => isZoneInForce(zone, timeMs));
+  const closedProximity = proximities.find(({ zone }) => zone.restriction === 'closed');
+  if (closedProximity) return closedProximity.distanceM === 0 ? 'closed' : 'near_closed';
+  if (!hasZoneData(spot)) return 'unknown';
+  return proximities.length > 0 ? 'caution' : 'none';
 }

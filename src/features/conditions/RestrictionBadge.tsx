@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useI18n } from '../../i18n/I18nContext';
+import type { SpotRestriction } from '../../lib/spots/spotRestriction';
 import { Badge } from '../../ui/Badge';
-import type { SpotRestriction } from './spotRestriction';
 
 export function RestrictionBadge({ restriction }: { restriction: SpotRestriction }): ReactElement | null {
   const { t } = useI18n();

@@ -1,9 +1,9 @@
 import type { Localizer } from '../../i18n/localizer';
 import type { LegalHours } from '../../lib/rules/legalHours';
 import { formatClockRange } from '../../lib/time/cyprusTime';
-import type { SpotRestriction } from './spotRestriction';
+import { isRecommendable, type SpotRestriction } from '../../lib/spots/spotRestriction';
 
-/** No hour is called legal in a closed zone, or where the rules are unknown. */
+/** No hour is called legal in a closed zone, or where fishing is not known to be allowed. */
 export function describeLegalHours(
   { t }: Localizer,
   { opensAtMs, closesAtMs }: LegalHours,
@@ -11,5 +11,5 @@ export function describeLegalHours(
 ): string {
   if (restriction === 'closed') return t('conditions.zone.noFishing');
   const hours = formatClockRange(opensAtMs, closesAtMs);
-  return t(restriction === 'unknown' ? 'conditions.daylightHours' : 'conditions.legalHours', { hours });
+  return t(isRecommendable(restriction) ? 'conditions.legalHours' : 'conditions.daylightHours', { hours });
 }

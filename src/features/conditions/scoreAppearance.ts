@@ -1,8 +1,7 @@
-import { getScoreBand } from '../../lib/conditions/diveScore';
-import type { Tone } from '../../theme/palettes';
+import { getScoreBand, type ScoreBand } from '../../lib/conditions/diveScore';
 
 export const MISSING_VALUE = '—';
 
-export function getScoreTone(score: number | null): Tone {
+export function getScoreTone(score: number | null): ScoreBand | 'neutral' {
   return score === null ? 'neutral' : getScoreBand(score);
 }

@@ -4,12 +4,13 @@ import { useNowMs } from '../../hooks/useNowMs';
 import { useI18n } from '../../i18n/I18nContext';
 import { getFreshness } from '../../lib/forecast/freshness';
 import type { SpotPin } from '../../lib/map/spotPin';
-import { formatClockTime } from '../../lib/time/cyprusTime';
 import { Badge } from '../../ui/Badge';
+import { formatDateAndTime } from '../conditions/describeFetchTime';
 
 /** Says when `pins` are outside legal hours, have no forecast, or rest on an old one. */
 export function ForecastStatusBadges({ pins }: { pins: readonly SpotPin[] }): ReactElement {
-  const { t, formatWeekday } = useI18n();
+  const localizer = useI18n();
+  const { t } = localizer;
   const nowMs = useNowMs();
   const scoredPins = pins.filter(({ hour }) => hour.score !== null);
   const oldestFetchMs = Math.min(...scoredPins.flatMap(({ fetchedAtMs }) => fetchedAtMs ?? []));
@@ -25,9 +26,7 @@ export function ForecastStatusBadges({ pins }: { pins: readonly SpotPin[] }): Re
         <Badge
           tone="fair"
           icon="history"
-          label={t('map.stale', {
-            time: `${formatWeekday(oldestFetchMs)} ${formatClockTime(oldestFetchMs)}`,
-          })}
+          label={t('map.stale', { time: formatDateAndTime(localizer, oldestFetchMs) })}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { findSpotZone } from '../../data/zones/zoneQueries';
+import { getSpotRestriction } from '../../data/zones/zoneQueries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useI18n } from '../../i18n/I18nContext';
@@ -15,7 +15,7 @@ import { ZONE_STATUS_APPEARANCE } from '../zones/zoneAppearance';
 export function OwnSpotRow({ spot }: { spot: Spot }): ReactElement {
   const { t, nameLanguage } = useI18n();
   const navigation = useAppNavigation();
-  const restriction = findSpotZone(spot, useNowMs())?.restriction;
+  const restriction = getSpotRestriction(spot, useNowMs());
   const name = spot.name[nameLanguage];
   const position = formatDecimalDegrees(spot);
 
@@ -24,9 +24,10 @@ export function OwnSpotRow({ spot }: { spot: Spot }): ReactElement {
       <View style={styles.summary}>
         <ListRow
           title={name}
-          subtitle={restriction ? `${position}\n${t(`zones.status.${restriction}`)}` : position}
+          subtitle={restriction === 'none' ? position : `${position}\n${t(`conditions.zone.${restriction}`)}`}
           icon="map-marker-outline"
-          {...(restriction && ZONE_STATUS_APPEARANCE[restriction])}
+          {...(restriction !== 'none' &&
+            ZONE_STATUS_APPEARANCE[restriction === 'closed' ? 'closed' : 'caution'])}
           trailing={false}
           onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id })}
         />

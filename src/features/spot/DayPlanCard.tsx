@@ -4,9 +4,10 @@ import { useNowMs } from '../../hooks/useNowMs';
 import { useI18n } from '../../i18n/I18nContext';
 import type { DayOutlook } from '../../lib/conditions/dayOutlook';
 import { findDiveWindow } from '../../lib/conditions/diveWindow';
-import { findHazardPeriods } from '../../lib/conditions/hazardPeriods';
+import { findHazardPeriods, type HazardPeriods } from '../../lib/conditions/hazardPeriods';
 import { findUncheckedHazards, type Hazard } from '../../lib/conditions/hazards';
 import { formatClockRange, getHourStartMs } from '../../lib/time/cyprusTime';
+import { AppText } from '../../ui/AppText';
 import type { IconName } from '../../ui/Icon';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
@@ -19,6 +20,10 @@ const HAZARD_ICONS: Record<Hazard, IconName> = {
   current: 'waves-arrow-right',
   uv: 'white-balance-sunny',
 };
+
+function formatPeriods(periods: HazardPeriods['periods']): string {
+  return periods.map(({ startMs, endMs }) => formatClockRange(startMs, endMs)).join(', ');
+}
 
 interface DayPlanCardProps {
   outlook: DayOutlook;
@@ -40,7 +45,10 @@ export function DayPlanCard({ outlook, canRecommend }: DayPlanCardProps): ReactE
       {diveWindow && (
         <ListRow
           icon="clock-check-outline"
-          title={t('spot.bestWindow', { hours: formatClockRange(diveWindow.startMs, diveWindow.endMs) })}
+          title={t('spot.bestWindow')}
+          trailing={
+            <AppText variant="label">{formatClockRange(diveWindow.startMs, diveWindow.endMs)}</AppText>
+          }
         />
       )}
       {canRecommend && !diveWindow && (
@@ -55,8 +63,8 @@ export function DayPlanCard({ outlook, canRecommend }: DayPlanCardProps): ReactE
           key={hazard}
           icon={HAZARD_ICONS[hazard]}
           tone={hazard === 'uv' ? 'fair' : 'poor'}
-          title={`${t(`conditions.hazard.${hazard}`)} ${periods.map(({ startMs, endMs }) => formatClockRange(startMs, endMs)).join(', ')}`}
-          subtitle={t(`spot.hazardAdvice.${hazard}`)}
+          title={t(`conditions.hazard.${hazard}`)}
+          subtitle={`${formatPeriods(periods)} · ${t(`spot.hazardAdvice.${hazard}`)}`}
         />
       ))}
       {uncheckedHazards.length > 0 && (

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { getSpotRestriction } from '../../data/zones/zoneQueries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useI18n } from '../../i18n/I18nContext';
 import { isScoredHour } from '../../lib/conditions/forecastHour';
 import { getFreshness } from '../../lib/forecast/freshness';
 import type { Spot } from '../../lib/spots/spot';
+import { isRecommendable } from '../../lib/spots/spotRestriction';
 import { getDayOutlook } from '../../store/conditions/getDayOutlook';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -13,7 +15,6 @@ import { ScreenScroll } from '../../ui/ScreenScroll';
 import { ForecastAttribution } from '../conditions/ForecastAttribution';
 import { DAY_OFFSETS } from '../conditions/forecastDays';
 import { NoForecastCard } from '../conditions/NoForecastCard';
-import { getSpotRestriction, isRecommendable } from '../conditions/spotRestriction';
 import { StaleNotice } from '../conditions/StaleNotice';
 import { useSelectedDay } from '../conditions/useSelectedDay';
 import { useSpotForecast } from '../conditions/useSpotForecast';

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNowMs } from '../../hooks/useNowMs';
 import { useI18n } from '../../i18n/I18nContext';
-import type { DayOutlook } from '../../lib/conditions/dayOutlook';
+import { getLegalStartMs, type DayOutlook } from '../../lib/conditions/dayOutlook';
 import { findHeadlineHour } from '../../lib/conditions/headlineHour';
 import { getVerdict } from '../../lib/conditions/verdict';
 import { isWithinLegalHours } from '../../lib/rules/legalHours';
 import { formatClockTime } from '../../lib/time/cyprusTime';
+import { isRecommendable, type SpotRestriction } from '../../lib/spots/spotRestriction';
 import { usePalette } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
@@ -19,7 +20,6 @@ import { describeLegalHours } from '../conditions/describeLegalHours';
 import { HazardBadges } from '../conditions/HazardBadges';
 import { MISSING_VALUE } from '../conditions/scoreAppearance';
 import { RestrictionBadge } from '../conditions/RestrictionBadge';
-import { isRecommendable, type SpotRestriction } from '../conditions/spotRestriction';
 import { VerdictBadge } from './VerdictBadge';
 
 interface SpotHeroProps {
@@ -35,7 +35,7 @@ export function SpotHero({ outlook, restriction }: SpotHeroProps): ReactElement 
   const isToday = outlook.dayStartMs <= nowMs;
   const hour = findHeadlineHour(outlook, nowMs);
   const verdict = hour
-    ? getVerdict(hour, isWithinLegalHours(outlook.legalHours, isToday ? nowMs : hour.timeMs))
+    ? getVerdict(hour, !isToday || isWithinLegalHours(outlook.legalHours, nowMs))
     : 'no_data';
 
   return (
@@ -53,11 +53,15 @@ export function SpotHero({ outlook, restriction }: SpotHeroProps): ReactElement 
           {isRecommendable(restriction) && hour && (
             <VerdictBadge
               verdict={verdict}
-              timeLabel={isToday ? t('spot.now') : t('spot.atTime', { time: formatClockTime(hour.timeMs) })}
+              timeLabel={
+                isToday
+                  ? t('spot.now')
+                  : t('spot.atTime', { time: formatClockTime(getLegalStartMs(outlook, hour)) })
+              }
             />
           )}
           {!hour && <Badge label={t('conditions.verdict.no_data')} />}
-          {hour && verdict === 'hazardous' && <HazardBadges hour={hour} />}
+          {hour && verdict === 'hazardous' && <HazardBadges isCompact hour={hour} />}
         </BadgeRow>
         {hour && <AppText color={onHero}>{describeConditions(localizer, hour)}</AppText>}
         <AppText variant="caption" color={onHeroMuted}>

@@ -48,7 +48,7 @@ export function WeatherTiles({ hour, dayHours }: WeatherTilesProps): ReactElemen
         caption={
           currentDirDeg === null
             ? null
-            : t('spot.currentTowards', { direction: t(`compass.long.${getCompassPoint(currentDirDeg)}`) })
+            : t('spot.currentTowards', { direction: t(`compass.short.${getCompassPoint(currentDirDeg)}`) })
         }
       />
       <StatTile

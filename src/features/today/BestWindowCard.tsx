@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getSpotRestriction } from '../../data/zones/zoneQueries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useI18n } from '../../i18n/I18nContext';
 import type { DiveWindow } from '../../lib/conditions/diveWindow';
@@ -14,7 +15,6 @@ import { Touchable } from '../../ui/Touchable';
 import { describeConditions } from '../conditions/describeConditions';
 import { MurkyNote } from '../conditions/MurkyNote';
 import { RestrictionBadge } from '../conditions/RestrictionBadge';
-import { getSpotRestriction } from '../conditions/spotRestriction';
 import { WindowHeading } from './WindowHeading';
 
 interface BestWindowCardProps {

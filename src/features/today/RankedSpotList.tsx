@@ -4,16 +4,17 @@ import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { getSpotRestriction } from '../../data/zones/zoneQueries';
 import { useStores } from '../../hooks/useStores';
 import type { DayOutlook } from '../../lib/conditions/dayOutlook';
 import { rankSpots } from '../../lib/conditions/ranking';
 import type { Spot } from '../../lib/spots/spot';
+import { isRecommendable } from '../../lib/spots/spotRestriction';
 import { getDayOutlook } from '../../store/conditions/getDayOutlook';
 import { SPACING } from '../../theme/tokens';
 import { ListCardSegment } from '../../ui/ListCardSegment';
 import { SkeletonList } from '../../ui/SkeletonList';
 import { ForecastAttribution } from '../conditions/ForecastAttribution';
-import { getSpotRestriction, isRecommendable } from '../conditions/spotRestriction';
 import { ForecastRefreshControl } from './ForecastRefreshControl';
 import { SpotRow } from './SpotRow';
 import { useRankingOptions } from './useRankingOptions';

@@ -1,13 +1,16 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getSpotRestriction } from '../../data/zones/zoneQueries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useI18n } from '../../i18n/I18nContext';
+import { getLegalStartMs } from '../../lib/conditions/dayOutlook';
 import { findHeadlineHour } from '../../lib/conditions/headlineHour';
 import { isWithinLegalHours } from '../../lib/rules/legalHours';
 import type { Spot } from '../../lib/spots/spot';
 import { formatClockTime } from '../../lib/time/cyprusTime';
+import { isRecommendable } from '../../lib/spots/spotRestriction';
 import { getDayOutlook } from '../../store/conditions/getDayOutlook';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
@@ -22,7 +25,6 @@ import { StaleBadge } from '../conditions/StaleBadge';
 import { useSpotForecast } from '../conditions/useSpotForecast';
 import { WindTag } from '../conditions/WindTag';
 import { RestrictionBadge } from '../conditions/RestrictionBadge';
-import { getSpotRestriction, isRecommendable } from '../conditions/spotRestriction';
 import { DayScoreBars } from './DayScoreBars';
 import { NoForecastBadge } from './NoForecastBadge';
 import { SpotDistance } from './SpotDistance';
@@ -51,7 +53,7 @@ export const SpotRow = memo(function SpotRow({ spot, dayOffset }: SpotRowProps):
         <ScoreBadge hour={hour} isSoft={isClosedHour || !isRecommendable(restriction)} />
         {dayOffset > 0 && hour && (
           <AppText variant="small" isMuted maxFontSizeMultiplier={1.4}>
-            {formatClockTime(hour.timeMs)}
+            {formatClockTime(getLegalStartMs(outlook, hour))}
           </AppText>
         )}
       </View>

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { getSpotRestriction } from '../../data/zones/zoneQueries';
 import { useStores } from '../../hooks/useStores';
 import type { DayOutlook } from '../../lib/conditions/dayOutlook';
 import { findBestWindow, getWindowDayOffset } from '../../lib/conditions/diveWindow';
-import { isScoredHour } from '../../lib/conditions/forecastHour';
 import { getFreshness, getLatestFetchMs } from '../../lib/forecast/freshness';
 import type { Spot } from '../../lib/spots/spot';
+import { isRecommendable } from '../../lib/spots/spotRestriction';
 import { getDayOutlook } from '../../store/conditions/getDayOutlook';
 import { NoForecastCard } from '../conditions/NoForecastCard';
-import { getSpotRestriction, isRecommendable } from '../conditions/spotRestriction';
 import { StaleNotice } from '../conditions/StaleNotice';
 import { BestWindowCard } from './BestWindowCard';
 import { NoWindowCard } from './NoWindowCard';
@@ -40,7 +40,8 @@ export function TodaySummary({ spots, dayOffset }: TodaySummaryProps): ReactElem
   const fetchedAtMs = bestWindow?.outlook.forecast?.fetchedAtMs ?? getLatestFetchMs(forecasts);
 
   if (!bestWindow && (!isLoaded || progress)) return <SummarySkeleton />;
-  if (fetchedAtMs === null || !outlooks.some(({ hours }) => hours.some(isScoredHour))) {
+  const isDayCovered = outlooks.some(({ hours }) => hours.findLast(({ isLegal }) => isLegal)?.score !== null);
+  if (fetchedAtMs === null || (!bestWindow && !isDayCovered)) {
     return (
       <NoForecastCard
         spots={spots}

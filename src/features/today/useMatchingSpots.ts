@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { REGION_SEARCH_TERMS } from '../../data/regions';
 import { useSpots } from '../../hooks/useSpots';
 import type { Spot } from '../../lib/spots/spot';
 import { filterSpots, type SpotFilter } from '../../lib/spots/spotFilter';
@@ -17,7 +18,10 @@ export const EMPTY_SEARCH: SpotSearch = { query: '', filter: 'all' };
 export function useMatchingSpots(search: SpotSearch | null): readonly Spot[] {
   const spots = useSpots();
   const favouriteIds = useFavouriteIds();
-  const searchIndex = useMemo(() => createSearchIndex(spots, ({ name }) => [name.en, name.el]), [spots]);
+  const searchIndex = useMemo(
+    () => createSearchIndex(spots, ({ name, region }) => [name.en, name.el, ...REGION_SEARCH_TERMS[region]]),
+    [spots],
+  );
   return useMemo(
     () => (search ? filterSpots(searchItems(searchIndex, search.query), search.filter, favouriteIds) : spots),
     [spots, searchIndex, search, favouriteIds],

@@ -1,12 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getSpotRestriction } from '../../data/zones/zoneQueries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useI18n } from '../../i18n/I18nContext';
 import { findBestHour } from '../../lib/conditions/dayOutlook';
 import { getVerdict } from '../../lib/conditions/verdict';
 import type { Spot } from '../../lib/spots/spot';
+import { isRecommendable } from '../../lib/spots/spotRestriction';
 import { getDayOutlook } from '../../store/conditions/getDayOutlook';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { SPACING } from '../../theme/tokens';
@@ -18,7 +20,6 @@ import { SpotName } from '../conditions/SpotName';
 import { StaleBadge } from '../conditions/StaleBadge';
 import { useSpotForecast } from '../conditions/useSpotForecast';
 import { RestrictionBadge } from '../conditions/RestrictionBadge';
-import { getSpotRestriction, isRecommendable } from '../conditions/spotRestriction';
 
 /** One spot's best legal score on each day. Its best good day is drawn solid. */
 export const WeekRow = memo(function WeekRow({ spot }: { spot: Spot }): ReactElement {

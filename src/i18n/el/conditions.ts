@@ -1,7 +1,7 @@
 export const conditions = {
   score: 'Βαθμός %{score}',
   noScore: 'Χωρίς βαθμό',
-  legalHours: 'Επιτρέπεται %{hours}',
+  legalHours: 'Νόμιμα %{hours}',
   daylightHours: 'Φως ημέρας %{hours}',
   windClass: { onshore: 'Πελαγίσιος', cross_shore: 'Πλάγιος', offshore: 'Στεριανός' },
   hazard: {
@@ -16,7 +16,7 @@ export const conditions = {
     good: 'Καλές συνθήκες',
     fair: 'Μέτριες συνθήκες',
     poor: 'Κακές συνθήκες',
-    hazardous: 'Επικίνδυνες συνθήκες',
+    hazardous: 'Επικίνδυνα',
     outside_legal_hours: 'Εκτός νόμιμων ωρών',
     incomplete_data: 'Άγνωστοι κίνδυνοι',
     no_data: 'Χωρίς πρόγνωση',
@@ -48,6 +48,7 @@ export const conditions = {
   zone: {
     closed: 'Απαγορευμένη ζώνη',
     caution: 'Ζώνη προσοχής',
+    near_closed: 'Όριο απαγορευμένης ζώνης',
     unknown: 'Χωρίς δεδομένα ζωνών',
     noFishing: 'Απαγορεύεται το ψάρεμα',
   },

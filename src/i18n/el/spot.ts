@@ -3,8 +3,9 @@ export const spot = {
   removeFavourite: 'Αφαίρεση από τα αγαπημένα',
   now: 'τώρα',
   atTime: 'στις %{time}',
-  bestWindow: 'Καλύτερες ώρες %{hours}',
-  noWindowLeft: 'Δεν απομένουν καλές ώρες σήμερα',
+  fromTime: 'από τις %{time}',
+  bestWindow: 'Καλύτερα',
+  noWindowLeft: 'Δεν απομένει καλό δίωρο σήμερα',
   noHazards: 'Δεν προβλέπονται κίνδυνοι',
   uncheckedHazards: 'Λείπουν δεδομένα για',
   hazardAdvice: {
@@ -34,7 +35,7 @@ export const spot = {
   current: 'Ρεύμα',
   uv: 'UV',
   wetsuit: 'Στολή %{thickness}',
-  currentTowards: 'Προς τα %{direction}',
+  currentTowards: 'Προς %{direction}',
   dayMax: 'Έως %{value}',
   noData: 'Χωρίς δεδομένα',
   sun: 'Ήλιος',
@@ -42,7 +43,7 @@ export const spot = {
   sunset: 'Δύση',
   moonrise: 'Ανατολή',
   moonset: 'Δύση',
-  noEvent: 'Καμία',
+  noEvent: '—',
   moonPhase: {
     new: 'Νέα σελήνη',
     waxing_crescent: 'Αύξων μηνίσκος',
@@ -59,7 +60,7 @@ export const spot = {
     shore: 'Ακτή',
     caveat: 'Γενικευμένα βάθη. Δεν φαίνονται ξέρες και ύφαλοι.',
   },
-  localNote: 'Καλό να ξέρετε',
+  localNote: 'Χρήσιμο να ξέρετε',
   edit: 'Επεξεργασία σημείου',
   openOnMap: 'Στον χάρτη',
   deleted: {

@@ -1,10 +1,10 @@
 export const today = {
   status: {
     updated: 'Ενημερώθηκε %{time}',
-    offline: 'Εκτός σύνδεσης – δεδομένα από %{date}',
+    offline: 'Χωρίς σήμα – από %{date}',
     updating: 'Ενημέρωση %{done} από %{total}',
     empty: 'Δεν υπάρχει ακόμη πρόγνωση',
-    offlineEmpty: 'Εκτός σύνδεσης – χωρίς πρόγνωση',
+    offlineEmpty: 'Χωρίς σήμα και πρόγνωση',
   },
   now: 'Τώρα',
   openSearch: 'Αναζήτηση και φίλτρα σημείων',
@@ -18,7 +18,7 @@ export const today = {
     noneBody: 'Κανένα σημείο δεν έχει δύο νόμιμες ώρες με ανεκτή θάλασσα χωρίς κινδύνους. Δείτε άλλη ημέρα.',
   },
   spotCount: { one: '1 σημείο', other: '%{count} σημεία' },
-  byBestHour: 'καλύτερη νόμιμη ώρα',
+  byBestHour: 'καλύτερη ώρα',
   distance: '%{distance}',
   refresh: 'Ενημέρωση πρόγνωσης',
 };

@@ -1,7 +1,7 @@
 export const zones = {
   type: {
     mpa: 'Θαλάσσια προστατευόμενη περιοχή',
-    wreck_reserve: 'Προστατευόμενο ναυάγιο',
+    wreck_reserve: 'Ζώνη υφάλου ή ναυαγίου',
     closed_area: 'Απαγορευμένη περιοχή',
     port: 'Λιμάνι',
     fish_farm: 'Ιχθυοτροφείο',
@@ -10,7 +10,7 @@ export const zones = {
   status: {
     closed: 'Όχι ψαροντούφεκο',
     caution: 'Ελέγξτε πριν βουτήξετε',
-    out_of_season: 'Δεν ισχύει σήμερα',
+    out_of_season: 'Η απαγόρευση δεν ισχύει σήμερα',
   },
   cautionReason: { ban: 'Ίσως ισχύει απαγόρευση', firing: 'Ίσως γίνονται βολές' },
   season: 'Περίοδος',

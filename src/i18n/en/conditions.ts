@@ -47,6 +47,7 @@ export const conditions = {
   zone: {
     closed: 'Closed zone',
     caution: 'Caution zone',
+    near_closed: 'Edge of a closed zone',
     unknown: 'No zone data',
     noFishing: 'No fishing here',
   },

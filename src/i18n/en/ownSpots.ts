@@ -14,7 +14,7 @@ export const ownSpots = {
     body: 'Add your reef to get its forecast, score and legal hours. You can also press and hold on the map.',
   },
   readFailed: { title: "Your spots couldn't be read", body: "They're still on your phone, untouched." },
-  limit: { title: 'You have %{maxCount} spots, the most that fit', body: 'Delete one to add another.' },
+  limit: { title: "You've reached the limit of %{maxCount} spots", body: 'Delete one to add another.' },
   name: 'Name',
   namePlaceholder: 'For example, Grouper ledge',
   coordinates: 'Coordinates',

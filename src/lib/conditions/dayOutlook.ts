@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { SpotForecast } from '../forecast/spotForecast';
-import { computeLegalHours, isWithinLegalHours, type LegalHours } from '../rules/legalHours';
+import { computeLegalHours, type LegalHours } from '../rules/legalHours';
 import type { RuleParams } from '../rules/ruleParams';
 import type { Spot } from '../spots/spot';
 import { getDayStartMs, getHourStartMs } from '../time/cyprusTime';
@@ -9,7 +9,7 @@ import { getForecastHour, isScoredHour, type ForecastHour, type ScoredHour } fro
 import { isHazardFree } from './verdict';
 
 export interface OutlookHour extends ForecastHour {
-  /** Whether the hour starts within legal hours. To judge an instant, use `isWithinLegalHours`. */
+  /** Whether any part of the hour is legal. To judge an instant, use `isWithinLegalHours`. */
   isLegal: boolean;
 }
 
@@ -33,10 +33,15 @@ export function computeDayOutlook(
   const legalHours = computeLegalHours(spot, dayStartMs, rules);
   const hours: OutlookHour[] = [];
   for (let timeMs = dayStartMs; timeMs < dayEndMs; timeMs += millisecondsInHour) {
-    const isLegal = isWithinLegalHours(legalHours, timeMs);
+    const isLegal = timeMs + millisecondsInHour > legalHours.opensAtMs && timeMs < legalHours.closesAtMs;
     hours.push(Object.assign(getForecastHour(spot, forecast, timeMs), { isLegal }));
   }
   return { spot, forecast, dayStartMs, legalHours, hours };
+}
+
+/** The start of a legal `hour`, or the opening time if that falls within it. */
+export function getLegalStartMs({ legalHours }: DayOutlook, hour: ForecastHour): number {
+  return Math.max(hour.timeMs, legalHours.opensAtMs);
 }
 
 /** The scored legal hours that are not over at `nowMs`, in time order. */

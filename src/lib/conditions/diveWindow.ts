@@ -37,7 +37,7 @@ function findRunAround(
 }
 
 /**
- * The best window of one spot on one day, clipped to `nowMs` and to closing time. When the run around the
+ * The best window of one spot on one day, clipped to `nowMs` and to legal hours. When the run around the
  * best hour is too short the next best hour is tried, so one calm hour at dusk does not hide a good morning.
  */
 export function findDiveWindow(outlook: DayOutlook, nowMs: number): DiveWindow | null {
@@ -46,7 +46,7 @@ export function findDiveWindow(outlook: DayOutlook, nowMs: number): DiveWindow |
     .sort((first, second) => second.score - first.score || first.timeMs - second.timeMs);
   for (const hour of candidates) {
     const run = findRunAround(hour, candidates);
-    const startMs = Math.max(run.startMs, nowMs);
+    const startMs = Math.max(run.startMs, nowMs, outlook.legalHours.opensAtMs);
     const endMs = Math.min(run.endMs, outlook.legalHours.closesAtMs);
     if (endMs - startMs >= MIN_WINDOW_DURATION_MS) return { outlook, startMs, endMs, hour };
   }

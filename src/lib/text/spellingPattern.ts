@@ -26,7 +26,7 @@ const GREEK_SPELLINGS: Readonly<Partial<Record<string, string>>> = {
   v: 'β|υ',
   w: 'ω',
   x: 'χ|ξ',
-  y: 'υ|γ',
+  y: 'υ|γι|γ',
   z: 'ζ',
   3: 'ξ',
   8: 'θ',

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Appearance } from 'react-native';
 
@@ -14,7 +15,6 @@ import { createDeviceNetwork } from './createDeviceNetwork';
 import { createDeviceNotifier } from './createDeviceNotifier';
 import { createDeviceShareSheet } from './createDeviceShareSheet';
 import { createDeviceSounds } from './createDeviceSounds';
-import { createDeviceStorage } from './createDeviceStorage';
 import { createDeviceWakeLock } from './createDeviceWakeLock';
 
 /** Call once, at module scope: it defines the background task and installs process-wide handlers. */
@@ -37,7 +37,7 @@ export function createDeviceServices(): Services {
     notifier: createDeviceNotifier(lifecycle),
     shareSheet: createDeviceShareSheet(),
     sounds: createDeviceSounds(),
-    storage: createDeviceStorage(),
+    storage: AsyncStorage,
     wakeLock: createDeviceWakeLock(),
   };
 }

@@ -80,6 +80,7 @@ export const COASTAL_FISH: readonly Species[] = [
     id: 'mugil-cephalus',
     name: { en: 'Flathead grey mullet', el: 'Κέφαλος' },
     nameLatin: 'Mugil cephalus',
+    searchAliases: ['Gray mullet'],
     minSizeCm: 16,
     lengthWeight: { a: 0.012, b: 2.94 },
     maxDepthM: 120,
@@ -102,7 +103,7 @@ export const COASTAL_FISH: readonly Species[] = [
     name: { en: 'Golden grey mullet', el: 'Μυξινάρι' },
     nameCypriot: 'Κέφαλος',
     nameLatin: 'Chelon auratus',
-    searchAliases: ['Liza aurata'],
+    searchAliases: ['Liza aurata', 'Gray mullet'],
     minSizeCm: 16,
     isMinSizeUnconfirmed: true,
     lengthWeight: { a: 0.0102, b: 2.97 },
@@ -154,7 +155,7 @@ export const COASTAL_FISH: readonly Species[] = [
     },
     dangerNote: {
       en: 'The spines of the black dorsal fin and the gill covers inject a very painful venom, even after the fish is dead. Never take it off the spear by hand.',
-      el: 'Τα αγκάθια του μαύρου ραχιαίου και των βραγχίων χύνουν πολύ επώδυνο δηλητήριο, ακόμη και όταν το ψάρι είναι νεκρό. Μην το βγάζετε ποτέ από τη βέργα με το χέρι.',
+      el: 'Τα αγκάθια του μαύρου ραχιαίου και των βραγχιακών καλυμμάτων εγχέουν πολύ επώδυνο δηλητήριο, ακόμη και όταν το ψάρι είναι νεκρό. Μην το βγάζετε ποτέ από τη βέργα με το χέρι.',
     },
   }),
   defineSpecies({

@@ -25,7 +25,7 @@ export const INVASIVE_FISH: readonly Species[] = [
     },
     dangerNote: {
       en: 'The dorsal, pelvic and anal spines inject a very painful venom, even after death. Carry it in a rigid container and cut the spines off with shears. The flesh holds no venom.',
-      el: 'Τα αγκάθια της ράχης, της κοιλιάς και του εδρικού χύνουν πολύ επώδυνο δηλητήριο, ακόμη και στο νεκρό ψάρι. Μεταφέρετέ το σε σκληρό δοχείο και κόψτε τα αγκάθια με ψαλίδι. Η σάρκα δεν έχει δηλητήριο.',
+      el: 'Τα αγκάθια της ράχης, της κοιλιάς και του εδρικού εγχέουν πολύ επώδυνο δηλητήριο, ακόμη και στο νεκρό ψάρι. Μεταφέρετέ το σε σκληρό δοχείο και κόψτε τα αγκάθια με ψαλίδι. Η σάρκα δεν έχει δηλητήριο.',
     },
   }),
   defineSpecies({

@@ -249,7 +249,7 @@ export const PORTS: readonly ZoneDefinition[] = [
   {
     ...FISHING_SHELTER,
     id: 'port-latsi-harbour',
-    name: { en: 'Latsi harbour', el: 'Λιμάνι Λατσιού' },
+    name: { en: 'Latchi harbour', el: 'Λιμάνι Λατσιού' },
     bufferM: 320,
     corners: [[35.0418, 32.3949]],
   },

@@ -3,7 +3,7 @@ import type { LocalizedText } from '../../../lib/text/localizedText';
 export const RULE_TEXTS = {
   noFishing: {
     en: 'All recreational fishing is banned here, spearfishing included.',
-    el: 'Εδώ απαγορεύεται κάθε ερασιτεχνική αλιεία, και το ψαροντούφεκο.',
+    el: 'Εδώ απαγορεύεται κάθε ερασιτεχνική αλιεία, μαζί και το ψαροντούφεκο.',
   },
   noBoats: { en: 'Boats are banned.', el: 'Απαγορεύονται τα σκάφη.' },
   noBoatsOrAnchoring: {
@@ -40,7 +40,7 @@ export const RULE_TEXTS = {
   },
   fishFarm: {
     en: 'Fishing is banned in the farm and within 100 m of it. The outline includes those 100 m.',
-    el: 'Το ψάρεμα απαγορεύεται στο ιχθυοτροφείο και σε απόσταση 100 μ. από αυτό. Το περίγραμμα περιλαμβάνει τα 100 μ.',
+    el: 'Το ψάρεμα απαγορεύεται στο ιχθυοτροφείο και σε απόσταση μικρότερη των 100 μ. από αυτό. Το περίγραμμα περιλαμβάνει τα 100 μ.',
   },
   chartedBan: {
     en: 'Mapped as no fishing and no anchoring. The legal basis is unknown, so ask before you dive.',
@@ -52,7 +52,7 @@ export const RULE_TEXTS = {
   },
   fishingShelter: {
     en: 'Your licence bans fishing within 100 m of the entrance. The shelter’s own rules cover it and 100 m around it.',
-    el: 'Η άδειά σας απαγορεύει το ψάρεμα σε απόσταση 100 μ. από την είσοδο. Οι κανονισμοί του καταφυγίου ισχύουν μέσα σε αυτό και 100 μ. γύρω του.',
+    el: 'Η άδειά σας απαγορεύει το ψάρεμα σε απόσταση μικρότερη των 100 μ. από την είσοδο. Οι κανονισμοί του καταφυγίου ισχύουν μέσα σε αυτό και 100 μ. γύρω του.',
   },
   militaryHarbour: {
     en: 'Military harbour: keep out. Its legal limit has not been confirmed.',

@@ -3,8 +3,6 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useI18n } from '../../../i18n/I18nContext';
-import { findDiveHazards } from '../../../lib/conditions/hazards';
-import { getVerdict } from '../../../lib/conditions/verdict';
 import { usePalette } from '../../../theme/ThemeContext';
 import { Card } from '../../../ui/Card';
 import { useLayoutWidth } from '../../../ui/useLayoutWidth';
@@ -12,6 +10,7 @@ import { MurkyNote } from '../../conditions/MurkyNote';
 import { MISSING_VALUE } from '../../conditions/scoreAppearance';
 import { ChartFrame } from './ChartFrame';
 import { describeDayRange } from './describeDayRange';
+import { describeHourVerdict } from './describeHourVerdict';
 import { createHourAxis } from './hourAxis';
 import { HourLabels } from './HourLabels';
 import { HourStepper, type HourSelectionProps } from './HourStepper';
@@ -29,10 +28,6 @@ export function HourlyCharts({ outlook, hourIndex, onSelectHour }: HourSelection
   const { width, onLayout } = useLayoutWidth();
   const axis = useMemo(() => createHourAxis(outlook, width), [outlook, width]);
   const hour = outlook.hours[hourIndex];
-  const [hazard] = findDiveHazards(hour);
-  const verdict = hazard
-    ? t(`conditions.hazard.${hazard}`)
-    : t(`conditions.verdict.${getVerdict(hour, hour.isLegal)}`);
 
   function selectHourAt({ x }: { x: number }): void {
     onSelectHour(Math.min(outlook.hours.length - 1, Math.max(0, axis.findHourIndex(x))));
@@ -54,7 +49,7 @@ export function HourlyCharts({ outlook, hourIndex, onSelectHour }: HourSelection
         <View onLayout={onLayout}>
           <ChartFrame
             title={t('spot.diveScore')}
-            reading={`${hour.score ?? MISSING_VALUE} · ${verdict}`}
+            reading={`${hour.score ?? MISSING_VALUE} · ${describeHourVerdict(t, outlook, hour)}`}
             summary={describeDayRange(
               t,
               outlook.hours.map(({ score }) => score),
