@@ -15,7 +15,7 @@ export const PLACES: readonly Place[] = [
   { kind: 'town', name: { en: 'Paralimni', el: 'Παραλίμνι' }, lat: 35.0395, lon: 33.9818, rank: 2 },
   { kind: 'town', name: { en: 'Peyia', el: 'Πέγεια' }, lat: 34.8839, lon: 32.3819, rank: 2 },
   { kind: 'town', name: { en: 'Pissouri', el: 'Πισσούρι' }, lat: 34.6694, lon: 32.7013, rank: 2 },
-  { kind: 'town', name: { en: 'Polis', el: 'Πόλη Χρυσοχούς' }, lat: 35.034, lon: 32.4255, rank: 2 },
+  { kind: 'town', name: { en: 'Polis', el: 'Πόλις' }, lat: 35.034, lon: 32.4255, rank: 2 },
   { kind: 'town', name: { en: 'Pomos', el: 'Πωμός' }, lat: 35.1604, lon: 32.5457, rank: 2 },
   { kind: 'town', name: { en: 'Protaras', el: 'Πρωταράς' }, lat: 35.0125, lon: 34.0583, rank: 2 },
   { kind: 'town', name: { en: 'Rizokarpaso', el: 'Ριζοκάρπασο' }, lat: 35.5972, lon: 34.3792, rank: 2 },

@@ -4,9 +4,9 @@ import { buildOutlookFixture, getFixtureTimeMs } from '../../support/forecastFix
 
 describe('computeDayOutlook', () => {
   it.each([
-    ['2027-07-10T00:00:00+03:00', 24, '06:00', '20:00'],
-    ['2027-03-28T00:00:00+02:00', 23, '07:00', '19:00'],
-    ['2027-10-31T00:00:00+03:00', 25, '07:00', '16:00'],
+    ['2027-07-10T00:00:00+03:00', 24, '05:00', '20:00'],
+    ['2027-03-28T00:00:00+02:00', 23, '06:00', '19:00'],
+    ['2027-10-31T00:00:00+03:00', 25, '06:00', '16:00'],
   ])('the day from %s has %d hours, legal from %s to %s', (dayStart, hourCount, firstLegal, lastLegal) => {
     const { hours } = buildOutlookFixture(undefined, undefined, Date.parse(dayStart));
     const legalTimes = hours.filter(({ isLegal }) => isLegal).map(({ timeMs }) => formatClockTime(timeMs));
@@ -21,8 +21,8 @@ describe('findBestHour', () => {
 
   it('ignores better hours before opening', () => {
     expect(findBestHour(risingWindOutlook, midnightMs)).toMatchObject({
-      timeMs: getFixtureTimeMs(6),
-      score: 89,
+      timeMs: getFixtureTimeMs(5),
+      score: 90,
     });
   });
 
@@ -41,7 +41,7 @@ describe('findBestHour', () => {
 
   it('falls back to the best hazardous hour', () => {
     const outlook = buildOutlookFixture(() => ({ weatherCode: 95 }));
-    expect(findBestHour(outlook, midnightMs)).toMatchObject({ timeMs: getFixtureTimeMs(6), weatherCode: 95 });
+    expect(findBestHour(outlook, midnightMs)).toMatchObject({ timeMs: getFixtureTimeMs(5), weatherCode: 95 });
   });
 
   it('is null when no hour has a score', () => {

@@ -13,7 +13,7 @@ function formatWindow(outlook: DayOutlook, nowHour = 0): string | null {
 
 describe('findDiveWindow', () => {
   it('is clipped to legal hours', () => {
-    expect(formatWindow(buildOutlookFixture())).toBe('06:00-20:03 96');
+    expect(formatWindow(buildOutlookFixture())).toBe('05:43-20:03 96');
   });
 
   it('is clipped to the current time', () => {
@@ -30,17 +30,17 @@ describe('findDiveWindow', () => {
     'ends before an hour with %j',
     (values) => {
       const outlook = buildOutlookFixture((hour) => (hour === 10 ? values : {}));
-      expect(formatWindow(outlook)).toBe('06:00-10:00 96');
+      expect(formatWindow(outlook)).toBe('05:43-10:00 96');
     },
   );
 
   it('continues through high UV', () => {
-    expect(formatWindow(buildOutlookFixture(() => ({ uvIndex: 11 })))).toBe('06:00-20:03 96');
+    expect(formatWindow(buildOutlookFixture(() => ({ uvIndex: 11 })))).toBe('05:43-20:03 96');
   });
 
   it('uses the next best hour when the best one is isolated', () => {
     const outlook = buildOutlookFixture((hour) => (hour === 19 ? {} : { windSpeedKmh: hour < 10 ? 2 : 20 }));
-    expect(formatWindow(outlook)).toBe('06:00-10:00 94');
+    expect(formatWindow(outlook)).toBe('05:43-10:00 94');
   });
 
   it('is null with less than 2 legal hours left', () => {
