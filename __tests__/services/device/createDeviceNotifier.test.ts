@@ -52,7 +52,13 @@ beforeEach(() => jest.clearAllMocks());
 it('schedules a cue with its sound on the content and its channel on the trigger', async () => {
   expect(await createNotifier().schedule(FUTURE_MS, 'Hold', { channel: 'hold' })).toBe('native-id');
   expect(nativeNotifications.scheduleNotificationAsync).toHaveBeenCalledWith({
-    content: { title: 'Hold', data: { channel: 'hold' }, sound: 'cue_hold.wav', vibrate: [0, 700] },
+    content: {
+      title: 'Hold',
+      data: { channel: 'hold' },
+      sound: 'cue_hold.wav',
+      interruptionLevel: 'timeSensitive',
+      vibrate: [0, 700],
+    },
     trigger: { type: 'date', date: FUTURE_MS, channelId: 'timer-hold-v1' },
   });
 });
