@@ -4,9 +4,9 @@ import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
 
 import { encodePlate, type EncodedPlate } from './output/encodePlate';
+import { writeImageIndex } from './output/writeImageIndex';
 import { writeReviewSheet } from './output/writeReviewSheet';
 import type { Plate } from './plate';
-import { writeImageIndex } from './writeImageIndex';
 
 const DEFINITION_DIRECTORY = path.join(__dirname, 'species');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/species');

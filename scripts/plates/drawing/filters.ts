@@ -17,7 +17,9 @@ export interface Effects {
   distortion?: keyof typeof DISTORTIONS;
 }
 
-function getRegion(bounds: Bounds, padding: number): Record<'x' | 'y' | 'width' | 'height', number> {
+type FilterRegion = Record<'x' | 'y' | 'width' | 'height', number>;
+
+function getRegion(bounds: Bounds, padding: number): FilterRegion {
   const x = Math.max(CANVAS.left, Math.floor(bounds.left - padding));
   const y = Math.max(CANVAS.top, Math.floor(bounds.top - padding));
   return {
@@ -28,9 +30,9 @@ function getRegion(bounds: Bounds, padding: number): Record<'x' | 'y' | 'width' 
   };
 }
 
-function applyFilter(
-  primitives: Markup[],
-  region: Record<string, number>,
+export function applyFilter(
+  primitives: readonly Markup[],
+  region: FilterRegion,
   layers: readonly Markup[],
 ): Markup {
   const id = createId();

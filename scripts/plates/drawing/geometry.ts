@@ -53,8 +53,33 @@ export function getPolarPoint([x, y]: Point, distance: number, angleDeg: number)
   return [x + Math.cos(angleRad) * distance, y + Math.sin(angleRad) * distance];
 }
 
+/** Returns the direction from `start` to `end`, as `getPolarPoint` takes it. */
+export function getAngleDeg(start: Point, end: Point): number {
+  return (Math.atan2(end[1] - start[1], end[0] - start[0]) * 180) / Math.PI;
+}
+
 export function translatePoints(points: PointList, [offsetX, offsetY]: Point): Point[] {
   return parsePoints(points).map(([x, y]) => [x + offsetX, y + offsetY]);
+}
+
+/** Converts `points` from local coordinates, whose origin is `origin` and whose unit is `scaleX` by `scaleY`. */
+export function transformPoints(points: PointList, origin: Point, scaleX: number, scaleY = scaleX): Point[] {
+  return parsePoints(points).map(([x, y]) => [origin[0] + x * scaleX, origin[1] + y * scaleY]);
+}
+
+/** Reflects `points` in the x axis. */
+export function mirrorPoints(points: PointList): Point[] {
+  return parsePoints(points).map(([x, y]) => [x, -y]);
+}
+
+/** Joins `halfOutline`, whose first and last points are on the x axis, to its mirror image. */
+export function buildSymmetricOutline(halfOutline: PointList): Point[] {
+  return [...parsePoints(halfOutline), ...mirrorPoints(halfOutline).slice(1, -1).reverse()];
+}
+
+/** Repeats the first point, so that a stroke includes the last edge. */
+export function closePolygon(polygon: readonly Point[]): Point[] {
+  return [...polygon, polygon[0]];
 }
 
 export function getBounds(points: readonly Point[], padding = 0): Bounds {

@@ -3,16 +3,7 @@ import { buildCells, buildRandomWalk, buildSpot, scatterPoints } from './pattern
 import { buildContour, createProfile, type Profile } from './profile';
 import { createRandom, type Random } from './random';
 import { drawRibbons, type RibbonPaint } from './ribbon';
-import {
-  buildEllipse,
-  drawEllipse,
-  drawShape,
-  fillPolygons,
-  strokePolylines,
-  type Paint,
-  type Radius,
-  type Stroke,
-} from './shapes';
+import { buildEllipse, drawEllipse, drawShape, fillPolygons, type Paint, type Radius } from './shapes';
 import { sampleClosedSpline } from './spline';
 import type { Markup } from './svg';
 
@@ -55,7 +46,6 @@ export type Marking =
   | ({ kind: 'patch'; outline: PointList } & Paint)
   | ({ kind: 'ellipse'; center: Point; radius: Radius } & Paint)
   | ({ kind: 'ribbons'; paths: readonly PointList[] } & RibbonPaint)
-  | ({ kind: 'reticulation'; cellSize: number } & Region & Stroke)
   | ({ kind: 'cells'; cellSize: number; gap: number } & Region & Paint)
   | ({ kind: 'vermiculation'; count: number; length: number } & Region & RibbonPaint)
   | { kind: 'custom'; draw: (profile: Profile) => Markup };
@@ -133,11 +123,6 @@ function drawMarking(marking: Marking, polygon: readonly Point[], profile: Profi
       return drawEllipse(marking.center, marking.radius, marking);
     case 'ribbons':
       return drawRibbons(marking.paths, marking);
-    case 'reticulation':
-      return strokePolylines(
-        buildCells(region, marking.cellSize, 0, random).map((cell) => [...cell, cell[0]]),
-        marking,
-      );
     case 'cells':
       return fillPolygons(buildCells(region, marking.cellSize, marking.gap, random), marking);
     case 'vermiculation': {

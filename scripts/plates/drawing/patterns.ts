@@ -1,6 +1,6 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
-import { createRange, getBounds, getDistance, getPolarPoint, type Point } from './geometry';
+import { closePolygon, createRange, getBounds, getDistance, getPolarPoint, type Point } from './geometry';
 import type { Random } from './random';
 import { sampleClosedSpline } from './spline';
 
@@ -15,7 +15,7 @@ export function scatterPoints(
   random: Random,
 ): Point[] {
   const { left, top, right, bottom } = getBounds(polygon);
-  const coordinates = [[...polygon, polygon[0]].map((point) => [...point])];
+  const coordinates = [closePolygon(polygon).map((point) => [...point])];
   const points: Point[] = [];
   for (let attempt = 0; attempt < count * ATTEMPTS_PER_POINT && points.length < count; attempt += 1) {
     const candidate: Point = [random(left, right), random(top, bottom)];

@@ -1,5 +1,5 @@
 import { maskLayers } from './compositing';
-import { translatePoints, type Point } from './geometry';
+import { closePolygon, translatePoints, type Point } from './geometry';
 import { drawMarkings, type Marking } from './markings';
 import { createProfile } from './profile';
 import { fillPolygons, strokePolylines } from './shapes';
@@ -32,7 +32,7 @@ export function drawEdgeShadow(
   color: string,
   opacity: number,
 ): Markup {
-  const rim = translatePoints([...polygon, polygon[0]], [-width * 0.08, -width * 0.25]);
+  const rim = translatePoints(closePolygon(polygon), [-width * 0.08, -width * 0.25]);
   return strokePolylines([rim], { color, opacity, width: width * 1.2, blur: width * 0.45 });
 }
 
@@ -43,7 +43,7 @@ export function drawHighlight(
   color: string,
   opacity: number,
 ): Markup {
-  const rim = [...polygon, polygon[0]];
+  const rim = closePolygon(polygon);
   const rims = [0, 1, 2].map((step) => translatePoints(rim, [-inset * 0.2 * step, -inset * 0.8 * step]));
   const mask = strokePolylines(rims, { color: '#000', width: inset * 1.4, blur: inset * 0.45 });
   return maskLayers(mask, [fillPolygons([polygon], { color, opacity })]);

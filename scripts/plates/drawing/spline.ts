@@ -11,6 +11,7 @@ import {
 export type Sampler = (fraction: number) => Point;
 
 const SAMPLES_PER_SEGMENT = 14;
+const TANGENT_STEP = 0.01;
 
 /** The handle length follows the segment length, so unevenly spaced points do not overshoot. */
 function getHandle(previous: Point, current: Point, next: Point): Point {
@@ -53,6 +54,11 @@ export function sampleClosedSpline(pointList: PointList): Point[] {
   );
 }
 
+export function getSplineLength(pointList: PointList): number {
+  const points = sampleSpline(pointList);
+  return points.slice(1).reduce((sum, point, index) => sum + getDistance(points[index], point), 0);
+}
+
 /** Parameterises the spline through `pointList` by arc length. */
 export function createSampler(pointList: PointList): Sampler {
   const points = sampleSpline(pointList);
@@ -76,15 +82,17 @@ export function createArc(start: Point, end: Point, bend: number): Sampler {
   return (fraction) => evaluateBezier([start, control, end], fraction);
 }
 
-/** Shifts `curve` along its normal. A positive distance moves a left-to-right curve upwards. */
+/** Returns the point at `distance` along the normal. A positive distance is above a left-to-right curve. */
+export function getOffsetPoint(curve: Sampler, fraction: number, distance: number): Point {
+  const [x, y] = curve(fraction);
+  const before = curve(fraction - TANGENT_STEP);
+  const after = curve(fraction + TANGENT_STEP);
+  const scale = distance / (getDistance(before, after) || 1);
+  return [x + (after[1] - before[1]) * scale, y - (after[0] - before[0]) * scale];
+}
+
 export function offsetCurve(curve: Sampler, getOffset: (fraction: number) => number): Sampler {
-  return (fraction) => {
-    const [x, y] = curve(fraction);
-    const before = curve(fraction - 0.01);
-    const after = curve(fraction + 0.01);
-    const scale = getOffset(fraction) / (getDistance(before, after) || 1);
-    return [x + (after[1] - before[1]) * scale, y - (after[0] - before[0]) * scale];
-  };
+  return (fraction) => getOffsetPoint(curve, fraction, getOffset(fraction));
 }
 
 export function sampleCurve(curve: Sampler, count: number, start = 0, end = 1): Point[] {

@@ -1,4 +1,4 @@
-import { createFishPlate } from '../fish/createFishPlate';
+import { createFishPlate } from '../animals/fish/createFishPlate';
 
 const FIN_SPOTS = { color: '#9cc3d2', radius: 2.6, spacing: 27, opacity: 0.5 };
 

@@ -1,5 +1,5 @@
-import { createMottling } from '../relief/mottling';
-import { createTurtlePlate } from '../turtles/createTurtlePlate';
+import { createTurtlePlate } from '../animals/turtles/createTurtlePlate';
+import { createMottling } from '../drawing/mottling';
 
 export const plate = createTurtlePlate({
   colors: {

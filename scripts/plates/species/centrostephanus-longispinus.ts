@@ -1,7 +1,7 @@
+import { createUrchinPlate } from '../animals/urchins/createUrchinPlate';
+import { BARE_ZONE_AZIMUTHS_DEG } from '../animals/urchins/projection';
 import { drawRibbons } from '../drawing/ribbon';
 import { drawEllipse } from '../drawing/shapes';
-import { createUrchinPlate } from '../invertebrates/urchins/createUrchinPlate';
-import { BARE_ZONE_AZIMUTHS_DEG } from '../invertebrates/urchins/projection';
 
 const SHADOW_COLOR = '#180a12';
 const BANDED_SPINES = { colors: ['#63346f', '#e8dabc'], edgeColor: '#4a2a4c', highlightColor: '#f6ecf4' };

@@ -1,6 +1,6 @@
-import { drawAperture, type Aperture } from '../invertebrates/shells/aperture';
-import { drawWhorl, type Whorl, type WhorlStyle } from '../invertebrates/shells/whorl';
-import type { Plate } from '../plate';
+import type { Aperture } from '../animals/gastropods/aperture';
+import { createGastropodPlate } from '../animals/gastropods/createGastropodPlate';
+import type { Whorl, WhorlStyle } from '../animals/gastropods/whorl';
 
 const STYLE: WhorlStyle = {
   material: { color: '#dcb98c', shadowColor: '#48240f', gloss: 0.36 },
@@ -77,10 +77,10 @@ const APERTURE: Aperture = {
   blotchColor: '#5a2810',
 };
 
-export const plate: Plate = {
-  draw: () => [
-    ...APEX_WHORLS.map((whorl) => drawWhorl(whorl, APEX_STYLE)),
-    ...WHORLS.map((whorl) => drawWhorl(whorl, STYLE)),
-    ...drawAperture(APERTURE),
+export const plate = createGastropodPlate({
+  whorlGroups: [
+    { whorls: APEX_WHORLS, style: APEX_STYLE },
+    { whorls: WHORLS, style: STYLE },
   ],
-};
+  aperture: APERTURE,
+});

@@ -1,5 +1,5 @@
-import { createMottling } from '../relief/mottling';
-import { createTurtlePlate } from '../turtles/createTurtlePlate';
+import { createTurtlePlate } from '../animals/turtles/createTurtlePlate';
+import { createMottling } from '../drawing/mottling';
 
 const PREFRONTAL_SCALES = [
   '149,259 172,238 206,225 214,239 184,252 164,271',

@@ -1,5 +1,5 @@
-import { createRayPlate } from '../rays/createRayPlate';
-import { createMottling } from '../relief/mottling';
+import { createRayPlate } from '../animals/rays/createRayPlate';
+import { createMottling } from '../drawing/mottling';
 
 export const plate = createRayPlate({
   axis: '20,375 300,375 560,375 620,375 760,388 900,425 1030,440 1125,385 1150,280 1100,185 1040,150',

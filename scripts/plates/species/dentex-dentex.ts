@@ -1,5 +1,5 @@
-import { createFishPlate } from '../fish/createFishPlate';
-import { createIridescence } from '../fish/iridescence';
+import { createFishPlate } from '../animals/fish/createFishPlate';
+import { createIridescence } from '../animals/fish/iridescence';
 
 const BACK_REGION = '250,262 420,222 640,252 850,340 800,372 600,362 370,342';
 

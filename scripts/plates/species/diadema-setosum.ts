@@ -1,11 +1,12 @@
+import { createUrchinPlate } from '../animals/urchins/createUrchinPlate';
+import { BARE_ZONE_AZIMUTHS_DEG } from '../animals/urchins/projection';
+import type { BodyProjection } from '../animals/urchins/urchinDefinition';
 import { createRange } from '../drawing/geometry';
 import { buildSpot } from '../drawing/patterns';
 import { createRandom } from '../drawing/random';
 import { drawEllipse, fillPolygons } from '../drawing/shapes';
+import { drawDots } from '../drawing/speckles';
 import type { Markup } from '../drawing/svg';
-import { drawDots } from '../invertebrates/textures';
-import { createUrchinPlate, type BodyProjection } from '../invertebrates/urchins/createUrchinPlate';
-import { BARE_ZONE_AZIMUTHS_DEG } from '../invertebrates/urchins/projection';
 
 const BLACK_SPINES = {
   colors: ['#0e0d14', '#16141e', '#241f2c', '#3a3240'],

@@ -1,5 +1,5 @@
-import { createFishPlate } from '../fish/createFishPlate';
-import { createIridescence } from '../fish/iridescence';
+import { createFishPlate } from '../animals/fish/createFishPlate';
+import { createIridescence } from '../animals/fish/iridescence';
 
 const BARS = { kind: 'bars', color: '#191d1f', distortion: 'rough', blur: 1.3 } as const;
 const DARK_MARGIN = { color: '#191e21', width: 22, opacity: 0.8, blur: 5 };

@@ -1,7 +1,7 @@
+import { createFishPlate } from '../animals/fish/createFishPlate';
+import { createIridescence } from '../animals/fish/iridescence';
 import { buildContour } from '../drawing/profile';
 import { drawRibbons } from '../drawing/ribbon';
-import { createFishPlate } from '../fish/createFishPlate';
-import { createIridescence } from '../fish/iridescence';
 
 const REAR_BAND = {
   kind: 'patch',

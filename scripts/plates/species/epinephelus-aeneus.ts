@@ -1,4 +1,4 @@
-import { createFishPlate } from '../fish/createFishPlate';
+import { createFishPlate } from '../animals/fish/createFishPlate';
 
 const MARGINS = [
   { color: '#3a3438', width: 60, opacity: 0.6, blur: 12 },

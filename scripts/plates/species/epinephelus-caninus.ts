@@ -1,4 +1,4 @@
-import { createFishPlate } from '../fish/createFishPlate';
+import { createFishPlate } from '../animals/fish/createFishPlate';
 
 const DARK_MARGIN = { color: '#262129', width: 64, opacity: 0.65, blur: 12 };
 const WHITE_MARGIN = { color: '#f4f1ee', width: 11, blur: 1 };

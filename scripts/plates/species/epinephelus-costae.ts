@@ -1,4 +1,4 @@
-import { createFishPlate } from '../fish/createFishPlate';
+import { createFishPlate } from '../animals/fish/createFishPlate';
 
 const DARK_MARGIN = { color: '#271c16', width: 56, opacity: 0.6, blur: 12 };
 

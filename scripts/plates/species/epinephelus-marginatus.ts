@@ -1,4 +1,4 @@
-import { createFishPlate } from '../fish/createFishPlate';
+import { createFishPlate } from '../animals/fish/createFishPlate';
 
 const DARK_MARGIN = { color: '#201813', width: 70, opacity: 0.7, blur: 12 };
 const WHITE_MARGIN = { color: '#f1ead8', width: 8, blur: 1 };

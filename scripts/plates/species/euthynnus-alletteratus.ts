@@ -1,10 +1,10 @@
+import { createCaudalKeel } from '../animals/fish/caudalKeel';
+import { createFishPlate } from '../animals/fish/createFishPlate';
+import { createFalcateTips } from '../animals/fish/falcateFin';
+import type { HeadDefinition } from '../animals/fish/fishDefinition';
+import { createFinSheen, createMetallicSheen } from '../animals/fish/metallicSheen';
 import { parsePoints } from '../drawing/geometry';
 import type { Marking } from '../drawing/markings';
-import { createCaudalKeel } from '../fish/caudalKeel';
-import { createFishPlate } from '../fish/createFishPlate';
-import { createFalcateTips } from '../fish/falcateFin';
-import type { HeadDefinition } from '../fish/fishDefinition';
-import { createFinSheen, createMetallicSheen } from '../fish/metallicSheen';
 
 const head = {
   eye: { center: [124, 358], radius: 17, irisColor: '#c9cdbf' },

@@ -1,8 +1,8 @@
+import { createBodyAxis } from '../animals/fish/bodyAxis';
+import { createFishPlate } from '../animals/fish/createFishPlate';
+import { drawFin } from '../animals/fish/fin';
+import type { FinDefinition } from '../animals/fish/finDefinition';
 import { parsePoints } from '../drawing/geometry';
-import { createBodyAxis } from '../fish/bodyAxis';
-import { createFishPlate } from '../fish/createFishPlate';
-import { drawFin } from '../fish/fin';
-import type { FinDefinition } from '../fish/finDefinition';
 
 const OUTLINE_COLOR = '#76845e';
 const BLUE = '#58b4de';

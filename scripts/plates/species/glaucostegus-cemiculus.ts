@@ -1,5 +1,5 @@
-import { createRayPlate } from '../rays/createRayPlate';
-import { createMottling } from '../relief/mottling';
+import { createRayPlate } from '../animals/rays/createRayPlate';
+import { createMottling } from '../drawing/mottling';
 
 export const plate = createRayPlate({
   axis: '20,300 250,300 500,300 580,300 720,308 860,312 1010,296 1190,250',

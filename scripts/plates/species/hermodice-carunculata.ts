@@ -1,4 +1,4 @@
-import { createBristleWormPlate } from '../invertebrates/worms/createBristleWormPlate';
+import { createBristleWormPlate } from '../animals/worms/createBristleWormPlate';
 
 export const plate = createBristleWormPlate({
   path: '84,352 170,262 290,214 410,256 490,380 580,500 710,536 826,466 890,344 970,262 1064,258 1126,330 1134,420',

@@ -1,5 +1,5 @@
-import { createMottling } from '../relief/mottling';
-import { createSeahorsePlate } from '../seahorse/createSeahorsePlate';
+import { createSeahorsePlate } from '../animals/seahorses/createSeahorsePlate';
+import { createMottling } from '../drawing/mottling';
 
 export const plate = createSeahorsePlate({
   colors: {

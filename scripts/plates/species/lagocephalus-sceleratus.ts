@@ -1,4 +1,4 @@
-import { createFishPlate } from '../fish/createFishPlate';
+import { createFishPlate } from '../animals/fish/createFishPlate';
 
 export const plate = createFishPlate({
   palette: { shadow: '#1f2722', highlight: '#ffffff', outline: '#77837b' },

@@ -1,5 +1,5 @@
-import { createFishPlate } from '../fish/createFishPlate';
-import { createIridescence } from '../fish/iridescence';
+import { createFishPlate } from '../animals/fish/createFishPlate';
+import { createIridescence } from '../animals/fish/iridescence';
 
 const BARS = { kind: 'bars', color: '#54402c', bow: 5, distortion: 'rough', blur: 1.2 } as const;
 

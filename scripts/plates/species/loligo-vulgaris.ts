@@ -1,5 +1,5 @@
-import { createDecapodiformPlate } from '../invertebrates/cephalopods/createDecapodiformPlate';
-import { drawSquidEyes } from '../invertebrates/cephalopods/squidEyes';
+import { createDecapodiformPlate } from '../animals/cephalopods/createDecapodiformPlate';
+import { drawSquidEyes } from '../animals/cephalopods/squidEyes';
 
 const ARM_WIDTHS = [27, 23, 17, 10, 0.5];
 const TENTACLE_WIDTHS = [16, 14, 12, 11, 10, 10, 11, 24, 29, 18, 1];

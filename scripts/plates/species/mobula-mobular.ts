@@ -1,5 +1,5 @@
-import { createRayPlate } from '../rays/createRayPlate';
-import { createMottling } from '../relief/mottling';
+import { createRayPlate } from '../animals/rays/createRayPlate';
+import { createMottling } from '../drawing/mottling';
 
 export const plate = createRayPlate({
   axis: '450,40 520,215 590,390 640,515 660,565 715,650 820,700 960,690 1080,630 1180,560',

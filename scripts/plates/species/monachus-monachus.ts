@@ -1,6 +1,6 @@
-import { createMottling } from '../relief/mottling';
-import { createDomes, createRidges } from '../relief/reliefPart';
-import { createSealPlate } from '../seal/createSealPlate';
+import { createSealPlate } from '../animals/seals/createSealPlate';
+import { createDomes, createRidges } from '../drawing/lighting/relief';
+import { createMottling } from '../drawing/mottling';
 
 const WHISKER_PADS = ['82,280 104,262 140,262 164,284 140,306 102,308', '48,278 58,260 74,268 77,294 60,300'];
 const CHIN = '76,310 110,314 156,312 140,334 96,332';

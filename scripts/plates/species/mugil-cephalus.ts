@@ -1,10 +1,10 @@
+import { createFishPlate } from '../animals/fish/createFishPlate';
+import { createIridescence } from '../animals/fish/iridescence';
 import { maskLayers } from '../drawing/compositing';
 import type { Point } from '../drawing/geometry';
 import { drawRibbons } from '../drawing/ribbon';
 import { drawEllipse, drawShape } from '../drawing/shapes';
 import type { Markup } from '../drawing/svg';
-import { createFishPlate } from '../fish/createFishPlate';
-import { createIridescence } from '../fish/iridescence';
 
 const EYE_CENTER: Point = [124, 353];
 

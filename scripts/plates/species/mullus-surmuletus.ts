@@ -1,4 +1,4 @@
-import { createFishPlate } from '../fish/createFishPlate';
+import { createFishPlate } from '../animals/fish/createFishPlate';
 
 export const plate = createFishPlate({
   palette: { shadow: '#54180f', highlight: '#fff1e6', outline: '#b3665a' },

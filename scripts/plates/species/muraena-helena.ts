@@ -1,7 +1,7 @@
+import { createBodyAxis } from '../animals/fish/bodyAxis';
+import { createFishPlate } from '../animals/fish/createFishPlate';
+import { drawFin } from '../animals/fish/fin';
 import { parsePoints } from '../drawing/geometry';
-import { createBodyAxis } from '../fish/bodyAxis';
-import { createFishPlate } from '../fish/createFishPlate';
-import { drawFin } from '../fish/fin';
 
 const OUTLINE_COLOR = '#85683f';
 const AXIS = createBodyAxis(

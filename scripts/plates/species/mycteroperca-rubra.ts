@@ -1,4 +1,4 @@
-import { createFishPlate } from '../fish/createFishPlate';
+import { createFishPlate } from '../animals/fish/createFishPlate';
 
 const FLANK_REGION = '430,250 600,230 930,330 930,405 600,495 430,470';
 const DARK_MARGIN = { color: '#26150f', width: 54, opacity: 0.65, blur: 11 };

@@ -1,5 +1,5 @@
-import { createFishPlate } from '../fish/createFishPlate';
-import { createIridescence } from '../fish/iridescence';
+import { createFishPlate } from '../animals/fish/createFishPlate';
+import { createIridescence } from '../animals/fish/iridescence';
 
 export const plate = createFishPlate({
   palette: { shadow: '#1f2b38', highlight: '#ffffff', outline: '#6e8090' },

@@ -1,4 +1,4 @@
-import { createOctopusPlate } from '../invertebrates/cephalopods/createOctopusPlate';
+import { createOctopusPlate } from '../animals/cephalopods/createOctopusPlate';
 
 const SHADOW_COLOR = '#3a1710';
 const NEAR_WIDTHS = [96, 82, 66, 50, 34, 18, 1];
@@ -71,7 +71,7 @@ export const plate = createOctopusPlate({
     { pattern: 'patches', color: '#d8bc98', opacity: 0.4, frequency: 0.034 },
     { pattern: 'veins', color: '#4a1d12', opacity: 0.3, frequency: 0.075 },
   ],
-  warts: {
+  tubercles: {
     count: 420,
     radius: 4,
     color: '#b67a54',

@@ -1,6 +1,6 @@
-import { defineTailFan, mapToSomite, type Somite } from '../invertebrates/crustaceans/abdomen';
-import { createLobsterPlate } from '../invertebrates/crustaceans/createLobsterPlate';
-import type { Sclerite } from '../invertebrates/crustaceans/lobsterDefinition';
+import { createTailFan, mapToSomite, type Somite } from '../animals/lobsters/abdomen';
+import { createLobsterPlate } from '../animals/lobsters/createLobsterPlate';
+import type { Sclerite } from '../animals/lobsters/lobsterDefinition';
 
 const SHADOW_COLOR = '#36100c';
 const CREAM_COLOR = '#f7e6bc';
@@ -23,7 +23,7 @@ const SOMITES: readonly Somite[] = [
   { x: 676, length: 54, halfWidth: 94 },
 ];
 
-function defineTergite(somite: Somite): Sclerite {
+function createTergite(somite: Somite): Sclerite {
   return {
     kind: 'median',
     outline: mapToSomite(
@@ -71,12 +71,12 @@ export const plate = createLobsterPlate({
     { ...LEG, joints: '555,75 560,185 548,225 505,283 470,302' },
     { ...LEG, joints: '512,70 482,170 452,205 385,245 342,250' },
     { ...LEG, joints: '475,56 420,140 386,164 326,184 296,174', widths: [29, 25, 21, 16, 2] },
-    ...defineTailFan(996, 0.92, {
+    ...createTailFan(996, 0.92, {
       color: '#c27a3c',
       marginColor: '#ecc890',
       markings: [{ outline: '970,0 980,80 1040,100 1058,40 1056,0', color: '#86301f', blur: 10 }],
     }),
-    ...SOMITES.map(defineTergite),
+    ...SOMITES.map(createTergite),
     { ...ANTENNULE_TIP, path: '190,30 140,48 96,80' },
     { ...ANTENNULE_TIP, path: '190,30 130,26 70,36' },
     {

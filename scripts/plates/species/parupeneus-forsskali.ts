@@ -1,5 +1,5 @@
+import { createFishPlate } from '../animals/fish/createFishPlate';
 import type { Marking } from '../drawing/markings';
-import { createFishPlate } from '../fish/createFishPlate';
 
 const BLUE_LINE = { color: '#8fbfe6', width: 4, opacity: 0.8, blur: 0.8 };
 const BLACK_MARKINGS: Marking[] = [

@@ -1,11 +1,6 @@
+import { createBivalvePlate } from '../animals/bivalves/createBivalvePlate';
+import type { Valve } from '../animals/bivalves/valve';
 import { translatePoints } from '../drawing/geometry';
-import { drawEllipse, drawShape } from '../drawing/shapes';
-import { sampleClosedSpline } from '../drawing/spline';
-import { drawRelief } from '../invertebrates/relief';
-import { drawAlgalTurf } from '../invertebrates/shells/algalTurf';
-import { drawSand, drawSeagrassShoot } from '../invertebrates/shells/seabed';
-import { drawValve, type Valve } from '../invertebrates/shells/valve';
-import type { Plate } from '../plate';
 
 const SHADOW_COLOR = '#3c200e';
 const WORM_TUBES = ['622,470 634,462 630,450 640,440 654,444', '548,322 560,318 560,306 550,300 554,288'];
@@ -49,33 +44,32 @@ const NEAR_VALVE: Valve = {
   ],
 };
 
-/** Shows above the near valve, because a living animal gapes. */
-const FAR_VALVE_OUTLINE = '432,140 450,76 508,34 592,17 682,30 754,80 791,156 789,216 776,256 600,300';
-const GAPE_OUTLINE = '438,140 456,80 512,41 592,25 680,37 749,85 784,158 780,236 600,300';
-
-export const plate: Plate = {
-  draw: () => [
-    drawSand('250,690 320,664 460,650 620,646 780,652 890,666 956,692 600,710', [
-      drawEllipse([620, 668], [290, 16], { color: '#3c3420', opacity: 0.45, blur: 9 }),
-    ]),
-    drawSeagrassShoot([470, 690], 400, -42),
-    drawSeagrassShoot([404, 690], 480, -48),
-    drawSeagrassShoot([350, 696], 320, -60),
-    drawSeagrassShoot([728, 690], 430, 44),
-    drawSeagrassShoot([790, 690], 540, 48),
-    drawSeagrassShoot([850, 696], 350, 66),
-    drawRelief(
-      [sampleClosedSpline(FAR_VALVE_OUTLINE)],
-      NEAR_VALVE.material,
-      [3],
-      [drawShape(GAPE_OUTLINE, { color: '#2c140c', blur: 1.5, distortion: 'rough' })],
-    ),
-    drawValve(NEAR_VALVE),
-    drawAlgalTurf('426,156 446,168 452,200 484,214 472,248 490,296 470,322 448,280 434,214', 210),
-    drawAlgalTurf('780,256 762,330 728,402 710,388 722,344 704,312 742,290', 190),
-    drawAlgalTurf('472,372 494,384 514,428 496,446', 50),
-    drawSand(
-      '236,694 310,684 380,676 450,680 530,670 596,666 670,672 750,678 830,676 900,686 970,696 860,714 740,716 600,726 470,716 350,714',
-    ),
+export const plate = createBivalvePlate({
+  nearValve: NEAR_VALVE,
+  farValve: {
+    outline: '432,140 450,76 508,34 592,17 682,30 754,80 791,156 789,216 776,256 600,300',
+    gapeOutline: '438,140 456,80 512,41 592,25 680,37 749,85 784,158 780,236 600,300',
+  },
+  algalTurfs: [
+    {
+      outline: '426,156 446,168 452,200 484,214 472,248 490,296 470,322 448,280 434,214',
+      filamentCount: 210,
+    },
+    { outline: '780,256 762,330 728,402 710,388 722,344 704,312 742,290', filamentCount: 190 },
+    { outline: '472,372 494,384 514,428 496,446', filamentCount: 50 },
   ],
-};
+  seagrassShoots: [
+    { base: [470, 690], height: 400, leanDeg: -42 },
+    { base: [404, 690], height: 480, leanDeg: -48 },
+    { base: [350, 696], height: 320, leanDeg: -60 },
+    { base: [728, 690], height: 430, leanDeg: 44 },
+    { base: [790, 690], height: 540, leanDeg: 48 },
+    { base: [850, 696], height: 350, leanDeg: 66 },
+  ],
+  sand: {
+    rearOutline: '250,690 320,664 460,650 620,646 780,652 890,666 956,692 600,710',
+    frontOutline:
+      '236,694 310,684 380,676 450,680 530,670 596,666 670,672 750,678 830,676 900,686 970,696 860,714 740,716 600,726 470,716 350,714',
+    shadow: { center: [620, 668], radius: [290, 16] },
+  },
+});

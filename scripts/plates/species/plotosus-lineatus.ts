@@ -1,5 +1,5 @@
+import { createFishPlate } from '../animals/fish/createFishPlate';
 import { createRange } from '../drawing/geometry';
-import { createFishPlate } from '../fish/createFishPlate';
 
 const DARK_MARGIN = { color: '#1c130c', width: 14, opacity: 0.75, blur: 3 };
 const STRIPE = { kind: 'ribbons', color: '#fbf4dc', opacity: 0.88, blur: 1.1 } as const;

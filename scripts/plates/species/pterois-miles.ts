@@ -1,4 +1,4 @@
-import { createFishPlate } from '../fish/createFishPlate';
+import { createFishPlate } from '../animals/fish/createFishPlate';
 
 const RAY_SPOTS = { color: '#35140f', radius: 3, spacing: 25 };
 const BAR_POSITIONS_X = [384, 444, 508, 574, 638, 698, 754, 804, 848];

@@ -1,4 +1,4 @@
-import { createJellyfishPlate } from '../invertebrates/jellyfish/createJellyfishPlate';
+import { createJellyfishPlate } from '../animals/jellyfish/createJellyfishPlate';
 
 export const plate = createJellyfishPlate({
   origin: [350, 335],

@@ -1,7 +1,7 @@
-import { createCaudalKeel } from '../fish/caudalKeel';
-import { createFishPlate } from '../fish/createFishPlate';
-import type { HeadDefinition } from '../fish/fishDefinition';
-import { createFinSheen, createMetallicSheen } from '../fish/metallicSheen';
+import { createCaudalKeel } from '../animals/fish/caudalKeel';
+import { createFishPlate } from '../animals/fish/createFishPlate';
+import type { HeadDefinition } from '../animals/fish/fishDefinition';
+import { createFinSheen, createMetallicSheen } from '../animals/fish/metallicSheen';
 
 const head = {
   eye: { center: [136, 353], radius: 15, irisColor: '#cfd0bb' },

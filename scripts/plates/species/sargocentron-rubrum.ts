@@ -1,4 +1,4 @@
-import { createFishPlate } from '../fish/createFishPlate';
+import { createFishPlate } from '../animals/fish/createFishPlate';
 
 const SOFT_FIN_COLORS = { membraneColor: '#efbf80', rayColor: '#b8442a' };
 const RED_EDGE = { color: '#9c1718', width: 24, opacity: 0.92, blur: 3 };

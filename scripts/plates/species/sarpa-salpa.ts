@@ -1,5 +1,5 @@
-import { createFishPlate } from '../fish/createFishPlate';
-import { createIridescence } from '../fish/iridescence';
+import { createFishPlate } from '../animals/fish/createFishPlate';
+import { createIridescence } from '../animals/fish/iridescence';
 
 export const plate = createFishPlate({
   palette: { shadow: '#263339', highlight: '#ffffff', outline: '#72848a' },

@@ -1,4 +1,4 @@
-import { createFishPlate } from '../fish/createFishPlate';
+import { createFishPlate } from '../animals/fish/createFishPlate';
 
 const BLACK_FIN = {
   membraneColor: '#1f1d1e',

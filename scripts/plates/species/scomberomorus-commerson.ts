@@ -1,12 +1,12 @@
+import { createCaudalKeel } from '../animals/fish/caudalKeel';
+import { createFishPlate } from '../animals/fish/createFishPlate';
+import type { HeadDefinition } from '../animals/fish/fishDefinition';
+import { createFinSheen, createMetallicSheen } from '../animals/fish/metallicSheen';
 import { createRange } from '../drawing/geometry';
 import type { Profile } from '../drawing/profile';
 import { createRandom } from '../drawing/random';
 import { drawRibbons } from '../drawing/ribbon';
 import type { Markup } from '../drawing/svg';
-import { createCaudalKeel } from '../fish/caudalKeel';
-import { createFishPlate } from '../fish/createFishPlate';
-import type { HeadDefinition } from '../fish/fishDefinition';
-import { createFinSheen, createMetallicSheen } from '../fish/metallicSheen';
 
 const head = {
   eye: { center: [122, 360], radius: 13, irisColor: '#d2d2bd' },

@@ -1,4 +1,4 @@
-import { createFishPlate } from '../fish/createFishPlate';
+import { createFishPlate } from '../animals/fish/createFishPlate';
 
 const RAY_SPOTS = { color: '#6b1a12', radius: 4.4, spacing: 32, opacity: 0.7 };
 const FIN_MOTTLING = [

@@ -1,6 +1,6 @@
-import { defineTailFan, mapToSomite, type Somite } from '../invertebrates/crustaceans/abdomen';
-import { createLobsterPlate } from '../invertebrates/crustaceans/createLobsterPlate';
-import type { Sclerite } from '../invertebrates/crustaceans/lobsterDefinition';
+import { createTailFan, mapToSomite, type Somite } from '../animals/lobsters/abdomen';
+import { createLobsterPlate } from '../animals/lobsters/createLobsterPlate';
+import type { Sclerite } from '../animals/lobsters/lobsterDefinition';
 
 const SHADOW_COLOR = '#32140b';
 const MARGIN_COLOR = '#d4843e';
@@ -31,7 +31,7 @@ const SOMITES: readonly Somite[] = [
   { x: 672, length: 76, halfWidth: 164 },
 ];
 
-function defineTergite(somite: Somite): Sclerite {
+function createTergite(somite: Somite): Sclerite {
   return {
     kind: 'median',
     outline: mapToSomite(
@@ -56,12 +56,12 @@ export const plate = createLobsterPlate({
     { ...LEG, joints: '490,120 488,228 474,264 438,304 400,318' },
     { ...LEG, joints: '450,120 412,220 384,250 330,280 286,282' },
     { ...LEG, joints: '410,110 346,196 312,218 266,228 228,216', widths: [42, 35, 28, 19, 1] },
-    ...defineTailFan(984, 1.22, {
+    ...createTailFan(984, 1.22, {
       color: '#ac7844',
       marginColor: '#e2bc80',
       markings: [{ outline: '960,0 960,100 1030,132 1046,50 1046,0', color: '#8a4022', blur: 9 }],
     }),
-    ...SOMITES.map(defineTergite),
+    ...SOMITES.map(createTergite),
     {
       kind: 'median',
       outline: '596,0 596,110 630,142 664,146 672,110 680,50 680,0',

@@ -1,6 +1,6 @@
-import { createDecapodiformPlate } from '../invertebrates/cephalopods/createDecapodiformPlate';
-import { drawLiddedEye } from '../invertebrates/cephalopods/liddedEye';
-import { drawZebraStripes } from '../invertebrates/cephalopods/zebraStripes';
+import { createDecapodiformPlate } from '../animals/cephalopods/createDecapodiformPlate';
+import { drawCephalopodEye } from '../animals/cephalopods/liddedEye';
+import { drawZebraStripes } from '../animals/cephalopods/zebraStripes';
 
 const SHADOW_COLOR = '#33200f';
 const STRIPE_COLOR = '#f1e4c6';
@@ -127,7 +127,7 @@ export const plate = createDecapodiformPlate({
   ],
   suckerColors: { rim: '#f5ebd6', cup: '#cbb08a', shadow: '#57401f' },
   drawEyes: () =>
-    drawLiddedEye({
+    drawCephalopodEye({
       center: [372, 402],
       radius: 35,
       pupil: 'wShaped',

@@ -1,5 +1,5 @@
-import { createDecapodiformPlate } from '../invertebrates/cephalopods/createDecapodiformPlate';
-import { drawSquidEyes } from '../invertebrates/cephalopods/squidEyes';
+import { createDecapodiformPlate } from '../animals/cephalopods/createDecapodiformPlate';
+import { drawSquidEyes } from '../animals/cephalopods/squidEyes';
 
 const ARM_WIDTHS = [34, 30, 22, 13, 0.5];
 const TENTACLE_WIDTHS = [20, 17, 15, 13, 12, 12, 14, 28, 32, 20, 1];

@@ -1,4 +1,4 @@
-import { createFishPlate } from '../fish/createFishPlate';
+import { createFishPlate } from '../animals/fish/createFishPlate';
 
 const FIN_MOTTLING = { color: '#2a2012', radius: 4.4, spacing: 24, opacity: 0.5 };
 

@@ -1,8 +1,8 @@
+import { createFishPlate } from '../animals/fish/createFishPlate';
 import { createRange } from '../drawing/geometry';
 import { buildContour, type Profile } from '../drawing/profile';
 import { strokePolylines } from '../drawing/shapes';
 import type { Markup } from '../drawing/svg';
-import { createFishPlate } from '../fish/createFishPlate';
 
 const FIN_MOTTLING = { color: '#5c5a30', radius: 3.4, spacing: 22, opacity: 0.45 };
 

@@ -1,7 +1,7 @@
+import { createFishPlate } from '../animals/fish/createFishPlate';
+import type { FinColors } from '../animals/fish/finDefinition';
+import type { BodyDefinition, Palette } from '../animals/fish/fishDefinition';
 import { groupLayers } from '../drawing/compositing';
-import { createFishPlate } from '../fish/createFishPlate';
-import type { FinColors } from '../fish/finDefinition';
-import type { BodyDefinition, Palette } from '../fish/fishDefinition';
 import type { Plate } from '../plate';
 
 interface Coloration extends Pick<BodyDefinition, 'countershading' | 'markings' | 'overlays'> {

@@ -1,5 +1,5 @@
-import { createFishPlate } from '../fish/createFishPlate';
-import { createIridescence } from '../fish/iridescence';
+import { createFishPlate } from '../animals/fish/createFishPlate';
+import { createIridescence } from '../animals/fish/iridescence';
 
 const GILL_PATCH = {
   kind: 'patch',

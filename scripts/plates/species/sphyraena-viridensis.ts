@@ -1,7 +1,7 @@
+import { createFishPlate } from '../animals/fish/createFishPlate';
+import type { HeadDefinition } from '../animals/fish/fishDefinition';
+import { createMetallicSheen } from '../animals/fish/metallicSheen';
 import { createRange } from '../drawing/geometry';
-import { createFishPlate } from '../fish/createFishPlate';
-import type { HeadDefinition } from '../fish/fishDefinition';
-import { createMetallicSheen } from '../fish/metallicSheen';
 
 const head = {
   eye: { center: [170, 358], radius: 16, irisColor: '#d9d29c' },

@@ -1,8 +1,8 @@
+import { createFishPlate } from '../animals/fish/createFishPlate';
+import { createIridescence } from '../animals/fish/iridescence';
 import { createRange } from '../drawing/geometry';
 import type { Marking } from '../drawing/markings';
 import { createRandom } from '../drawing/random';
-import { createFishPlate } from '../fish/createFishPlate';
-import { createIridescence } from '../fish/iridescence';
 
 function createBrokenLine(depth: number): Marking {
   const random = createRandom(depth);

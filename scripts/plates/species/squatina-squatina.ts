@@ -1,5 +1,5 @@
-import { createRayPlate } from '../rays/createRayPlate';
-import { createMottling } from '../relief/mottling';
+import { createRayPlate } from '../animals/rays/createRayPlate';
+import { createMottling } from '../drawing/mottling';
 
 export const plate = createRayPlate({
   axis: '15,375 300,375 620,375 700,375 830,384 960,384 1080,362 1190,325',

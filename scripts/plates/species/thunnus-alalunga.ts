@@ -1,8 +1,8 @@
-import { createCaudalKeel } from '../fish/caudalKeel';
-import { createFishPlate } from '../fish/createFishPlate';
-import { createFalcateTips } from '../fish/falcateFin';
-import type { HeadDefinition } from '../fish/fishDefinition';
-import { createFinSheen, createMetallicSheen } from '../fish/metallicSheen';
+import { createCaudalKeel } from '../animals/fish/caudalKeel';
+import { createFishPlate } from '../animals/fish/createFishPlate';
+import { createFalcateTips } from '../animals/fish/falcateFin';
+import type { HeadDefinition } from '../animals/fish/fishDefinition';
+import { createFinSheen, createMetallicSheen } from '../animals/fish/metallicSheen';
 
 const head = {
   eye: { center: [146, 358], radius: 26, irisColor: '#b0bcbe', pupilScale: [0.63, 0.61] },

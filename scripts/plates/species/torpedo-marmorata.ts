@@ -1,5 +1,5 @@
-import { createRayPlate } from '../rays/createRayPlate';
-import { createMottling } from '../relief/mottling';
+import { createRayPlate } from '../animals/rays/createRayPlate';
+import { createMottling } from '../drawing/mottling';
 
 export const plate = createRayPlate({
   axis: '40,375 300,375 640,375 720,375 860,380 1000,372 1160,345',

@@ -1,4 +1,4 @@
-import { createFishPlate } from '../fish/createFishPlate';
+import { createFishPlate } from '../animals/fish/createFishPlate';
 
 const BACK_REGION =
   '104,326 170,250 300,212 520,236 740,304 930,330 930,370 740,368 560,362 400,350 330,326 200,322';

@@ -1,5 +1,5 @@
+import { createFishPlate } from '../animals/fish/createFishPlate';
 import { createRange } from '../drawing/geometry';
-import { createFishPlate } from '../fish/createFishPlate';
 
 const STREAK = { kind: 'bars', slant: 74, bow: -6, distortion: 'rough' } as const;
 

@@ -1,0 +1,59 @@
+import { contours } from 'd3-contour';
+
+import { applyEffects } from '../filters';
+import { createRange, getBounds, type Point } from '../geometry';
+import { fillPolygons } from '../shapes';
+import { createElement, type Markup } from '../svg';
+import { buildHeightField, CELL_SIZE, createGrid, type ReliefForm } from './heightField';
+
+type Direction = readonly [x: number, y: number, z: number];
+
+/** Unit vectors. The main light is at the upper left; the fill light keeps pale undersides pale. */
+const LIGHT_DIRECTION: Direction = [-0.3, -0.6, 0.742];
+const FILL_LIGHT_DIRECTION: Direction = [0.2, 0.98, 0];
+const SPECULAR_NORMAL: Direction = [-0.2, -0.45, 0.87];
+
+/** The hard-light blend mode leaves a colour unchanged at this tone. */
+const NEUTRAL_TONE = 0.5;
+const DIFFUSE_STRENGTH = 0.33;
+const FILL_LIGHT_STRENGTH = 0.16;
+const SPECULAR_EXPONENT = 26;
+const TONE_LEVELS = createRange(96, 0.14, 0.76);
+
+function computeTone(slopeX: number, slopeY: number, gloss: number): number {
+  const normalLength = Math.hypot(slopeX, slopeY, 1);
+  const getCosine = ([x, y, z]: Direction): number => (z - slopeX * x - slopeY * y) / normalLength;
+  const diffuse = (getCosine(LIGHT_DIRECTION) - LIGHT_DIRECTION[2]) * DIFFUSE_STRENGTH;
+  const fill = Math.max(0, getCosine(FILL_LIGHT_DIRECTION)) ** 2 * FILL_LIGHT_STRENGTH;
+  return NEUTRAL_TONE + diffuse + fill + gloss * Math.max(0, getCosine(SPECULAR_NORMAL)) ** SPECULAR_EXPONENT;
+}
+
+/**
+ * Shades the layers below as the surface made of `forms`. The caller clips it to `polygon`.
+ * SVG lighting filters read 8-bit heights, which leaves terraces on gentle slopes.
+ */
+export function drawReliefShading(
+  polygon: readonly Point[],
+  forms: readonly ReliefForm[],
+  gloss: number,
+): Markup {
+  const grid = createGrid(polygon);
+  const heights = buildHeightField(forms, grid);
+  const getSlope = (index: number, stride: number): number =>
+    ((heights[index + stride] ?? 0) - (heights[index - stride] ?? 0)) / 2;
+  const tones = Array.from(heights, (_, index) =>
+    computeTone(getSlope(index, 1), getSlope(index, grid.columnCount), gloss),
+  );
+  const buildContours = contours().size([grid.columnCount, grid.rowCount]).thresholds(TONE_LEVELS);
+  const bands = buildContours(tones).map(({ value, coordinates }) =>
+    fillPolygons(
+      coordinates
+        .flat()
+        .map((ring) => ring.map(([x, y]): Point => [grid.left + x * CELL_SIZE, grid.top + y * CELL_SIZE])),
+      { color: `hsl(0, 0%, ${value * 100}%)` },
+    ),
+  );
+  return createElement('g', { style: 'mix-blend-mode:hard-light' }, [
+    applyEffects({ blur: 0.8 }, bands, getBounds(polygon)),
+  ]);
+}
