@@ -60,7 +60,7 @@ async function buildPlates(): Promise<void> {
     plates.push(await buildPlate(speciesId));
   }
   if (values.sheet) await writeReviewSheet(plates, values.sheet);
-  if (positionals.length === 0) await writeImageIndex();
+  await writeImageIndex();
   await checkTotalSize();
 }
 

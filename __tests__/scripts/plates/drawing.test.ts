@@ -1,8 +1,15 @@
-import { getBounds, parsePoints } from '../../../scripts/plates/drawing/geometry';
+import {
+  buildSymmetricOutline,
+  getAngleDeg,
+  getBounds,
+  parsePoints,
+  transformPoints,
+} from '../../../scripts/plates/drawing/geometry';
 import { createProfile } from '../../../scripts/plates/drawing/profile';
 import { buildRibbon } from '../../../scripts/plates/drawing/ribbon';
 import { createSampler, sampleSpline } from '../../../scripts/plates/drawing/spline';
 import { formatPath } from '../../../scripts/plates/drawing/svg';
+import { createTube } from '../../../scripts/plates/drawing/tube';
 
 describe('plate drawing', () => {
   it('names the malformed pair of a point list', () => {
@@ -34,5 +41,26 @@ describe('plate drawing', () => {
   it('measures depth between the upper and lower edge at the given x', () => {
     const profile = createProfile(parsePoints('0,100 100,0 200,100 100,200'));
     expect(profile.getPoint(50, 0.25)).toEqual([50, 75]);
+  });
+
+  it('measures angles clockwise on the canvas', () => {
+    expect(getAngleDeg([10, 10], [10, 30])).toBe(90);
+  });
+
+  it('scales local coordinates about their origin', () => {
+    expect(transformPoints('1,-1', [100, 50], 10, 20)).toEqual([[110, 30]]);
+  });
+
+  it('mirrors a half outline without repeating its points on the axis', () => {
+    expect(buildSymmetricOutline('0,0 10,5 20,8 30,0')).toEqual(
+      parsePoints('0,0 10,5 20,8 30,0 20,-8 10,-5'),
+    );
+  });
+
+  it('puts offset 1 on the upper edge of a tapered tube', () => {
+    expect(createTube('0,50 100,50', [40, 0]).getPoint(0.5, 1)).toEqual([
+      expect.closeTo(50),
+      expect.closeTo(40),
+    ]);
   });
 });

@@ -19,7 +19,7 @@ export interface Effects {
 
 type FilterRegion = Record<'x' | 'y' | 'width' | 'height', number>;
 
-function getRegion(bounds: Bounds, padding: number): FilterRegion {
+export function getFilterRegion(bounds: Bounds, padding: number): FilterRegion {
   const x = Math.max(CANVAS.left, Math.floor(bounds.left - padding));
   const y = Math.max(CANVAS.top, Math.floor(bounds.top - padding));
   return {
@@ -56,7 +56,7 @@ export function applyEffects(
   const deviation = blur ?? DISTORTION_BLUR;
   const blurPrimitive = createElement('feGaussianBlur', { stdDeviation: deviation });
   const padding = deviation * BLUR_EXTENT_SIGMAS;
-  if (!distortion) return applyFilter([blurPrimitive], getRegion(bounds, padding), layers);
+  if (!distortion) return applyFilter([blurPrimitive], getFilterRegion(bounds, padding), layers);
 
   const { frequency, scale } = DISTORTIONS[distortion];
   const displacement = createElement('feDisplacementMap', {
@@ -67,7 +67,7 @@ export function applyEffects(
   });
   return applyFilter(
     [createNoise(frequency), displacement, blurPrimitive],
-    getRegion(bounds, padding + scale),
+    getFilterRegion(bounds, padding + scale),
     layers,
   );
 }
@@ -75,7 +75,7 @@ export function applyEffects(
 /** Covers `bounds` with dark speckles. A lower `frequency` gives a coarser texture. */
 export function drawGrain(bounds: Bounds, opacity: number, frequency = 0.35): Markup {
   if (opacity === 0) return '';
-  const region = getRegion(bounds, 0);
+  const region = getFilterRegion(bounds, 0);
   const noiseToAlpha = createElement('feColorMatrix', {
     values: '0 0 0 0 0.1  0 0 0 0 0.07  0 0 0 0 0.04  1.8 0 0 0 -0.75',
   });

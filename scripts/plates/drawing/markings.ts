@@ -1,5 +1,7 @@
+import { buildCells } from './cells';
 import { createRange, interpolateNumber, parsePoints, type Point, type PointList } from './geometry';
-import { buildCells, buildRandomWalk, buildSpot, scatterPoints } from './patterns';
+import { drawMottling, type Mottling } from './mottling';
+import { buildRandomWalk, buildSpot, scatterPoints } from './patterns';
 import { buildContour, createProfile, type Profile } from './profile';
 import { createRandom, type Random } from './random';
 import { drawRibbons, type RibbonPaint } from './ribbon';
@@ -48,6 +50,7 @@ export type Marking =
   | ({ kind: 'ribbons'; paths: readonly PointList[] } & RibbonPaint)
   | ({ kind: 'cells'; cellSize: number; gap: number } & Region & Paint)
   | ({ kind: 'vermiculation'; count: number; length: number } & Region & RibbonPaint)
+  | ({ kind: 'mottling' } & Mottling)
   | { kind: 'custom'; draw: (profile: Profile) => Markup };
 
 const SPOTS_PER_BLOTCH = 11;
@@ -132,6 +135,8 @@ function drawMarking(marking: Marking, polygon: readonly Point[], profile: Profi
         marking,
       );
     }
+    case 'mottling':
+      return drawMottling(profile.bounds, marking);
     case 'custom':
       return marking.draw(profile);
   }

@@ -1,41 +1,39 @@
-import type { Marking } from './markings';
-import { createElement, createId } from './svg';
+import { groupLayers } from './compositing';
+import { applyFilter, getFilterRegion } from './filters';
+import type { Bounds } from './geometry';
+import { createElement, type Markup } from './svg';
 
-interface Mottling {
+export interface Mottling {
+  /** `patches`, the default, are irregular areas; `veins` form a network of thin lines. */
+  pattern?: keyof typeof PATTERNS;
   color: string;
   opacity: number;
   /** Typical distance between patches. */
   wavelength: number;
-  /** Noise level, 0 to 1, above which the colour appears. 0.5 covers half of the area. */
-  threshold: number;
-  /** About 3 gives soft clouds, and about 20 gives hard edges. */
-  contrast: number;
+  /** Noise level, 0 to 1, at the edge of the colour. At 0.5, patches cover half of the area. */
+  threshold?: number;
+  /** About 3 gives soft edges, and about 20 gives hard edges. A negative value inverts the pattern. */
+  contrast?: number;
 }
 
-/** Returns a marking that covers a part with fractal patches of pigment. */
-export function createMottling({ color, opacity, wavelength, threshold, contrast }: Mottling): Marking {
-  return {
-    kind: 'custom',
-    draw: ({ bounds: { left, top, right, bottom } }) => {
-      const id = createId();
-      const region = { x: left, y: top, width: right - left, height: bottom - top };
-      const filter = createElement(
-        'filter',
-        { id, filterUnits: 'userSpaceOnUse', 'color-interpolation-filters': 'sRGB', ...region },
-        [
-          createElement('feTurbulence', {
-            type: 'fractalNoise',
-            baseFrequency: 1 / wavelength,
-            numOctaves: 4,
-            seed: wavelength,
-          }),
-          createElement('feColorMatrix', {
-            values: `0 0 0 0 0  0 0 0 0 0  0 0 0 0 0  0 0 0 ${contrast} ${0.5 - contrast * threshold}`,
-          }),
-          createElement('feComposite', { in: 'SourceGraphic', operator: 'in' }),
-        ],
-      );
-      return filter + createElement('rect', { ...region, fill: color, opacity, filter: `url(#${id})` });
-    },
-  };
+const PATTERNS = {
+  patches: { type: 'fractalNoise', numOctaves: 4, threshold: 0.575, contrast: 8 },
+  veins: { type: 'turbulence', numOctaves: 1, threshold: 0.054, contrast: -13 },
+};
+
+/** Covers `bounds` with fractal pigment. The caller clips it. */
+export function drawMottling(bounds: Bounds, mottling: Mottling): Markup {
+  const { pattern = 'patches', color, opacity, wavelength } = mottling;
+  const { type, numOctaves, threshold, contrast } = { ...PATTERNS[pattern], ...mottling };
+  const region = getFilterRegion(bounds, 0);
+  const primitives = [
+    createElement('feTurbulence', { type, numOctaves, baseFrequency: 1 / wavelength, seed: wavelength }),
+    createElement('feColorMatrix', {
+      values: `0 0 0 0 0  0 0 0 0 0  0 0 0 0 0  0 0 0 ${contrast} ${0.5 - contrast * threshold}`,
+    }),
+    createElement('feComposite', { in: 'SourceGraphic', operator: 'in' }),
+  ];
+  return groupLayers({ opacity }, [
+    applyFilter(primitives, region, [createElement('rect', { ...region, fill: color })]),
+  ]);
 }

@@ -5,7 +5,6 @@ import type { Random } from './random';
 import { sampleClosedSpline } from './spline';
 
 const ATTEMPTS_PER_POINT = 30;
-const MAX_CELL_COUNT = 1500;
 
 /** Returns up to `count` random points inside `polygon`, at least `spacing` apart. */
 export function scatterPoints(
@@ -33,35 +32,6 @@ export function buildSpot(center: Point, radius: number, irregularity: number, r
       getPolarPoint(center, radius * random(1 - irregularity, 1 + irregularity), angleDeg),
     ),
   );
-}
-
-function buildCell(center: Point, centers: readonly Point[], cellSize: number, gap: number): Point[] {
-  const neighbors = centers.filter(
-    (other) => other !== center && getDistance(other, center) < cellSize * 2.5,
-  );
-  return createRange(24, 0, 345).map((angleDeg) => {
-    const [directionX, directionY] = getPolarPoint([0, 0], 1, angleDeg);
-    const edgeDistances = neighbors.map((neighbor) => {
-      const distance = getDistance(center, neighbor);
-      const cosine =
-        ((neighbor[0] - center[0]) * directionX + (neighbor[1] - center[1]) * directionY) / distance;
-      return cosine > 0 ? (distance - gap) / 2 / cosine : Infinity;
-    });
-    return getPolarPoint(center, Math.min(cellSize * 0.85, ...edgeDistances), angleDeg);
-  });
-}
-
-/** Tiles `polygon` with Voronoi cells that are separated by `gap`. */
-export function buildCells(
-  polygon: readonly Point[],
-  cellSize: number,
-  gap: number,
-  random: Random,
-): Point[][] {
-  const { left, top, right, bottom } = getBounds(polygon);
-  const count = Math.min(MAX_CELL_COUNT, Math.ceil(((right - left) * (bottom - top)) / cellSize ** 2));
-  const centers = scatterPoints(polygon, count, cellSize, random);
-  return centers.map((center) => buildCell(center, centers, cellSize, gap));
 }
 
 export function buildRandomWalk(start: Point, length: number, random: Random): Point[] {

@@ -39,3 +39,10 @@ export function buildContour(
 ): Point[] {
   return createRange(CONTOUR_POINT_COUNT, startX, endX).map((x) => profile.getPoint(x, depth));
 }
+
+/** Returns the vertical extent of `polygon` at 40% of its length, where most bodies are deepest. */
+export function getThickness(polygon: readonly Point[]): number {
+  const { bounds, getPoint } = createProfile(polygon);
+  const x = bounds.left + (bounds.right - bounds.left) * 0.4;
+  return getPoint(x, 1)[1] - getPoint(x, 0)[1];
+}

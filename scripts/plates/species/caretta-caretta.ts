@@ -1,5 +1,4 @@
 import { createTurtlePlate } from '../animals/turtles/createTurtlePlate';
-import { createMottling } from '../drawing/mottling';
 
 export const plate = createTurtlePlate({
   colors: {
@@ -34,8 +33,8 @@ export const plate = createTurtlePlate({
     streakOpacity: 0.24,
     gloss: 0.08,
     texture: [
-      createMottling({ color: '#34170c', opacity: 0.32, wavelength: 38, threshold: 0.55, contrast: 6 }),
-      createMottling({ color: '#d2ad78', opacity: 0.22, wavelength: 10, threshold: 0.64, contrast: 9 }),
+      { kind: 'mottling', color: '#34170c', opacity: 0.32, wavelength: 38, threshold: 0.55, contrast: 6 },
+      { kind: 'mottling', color: '#d2ad78', opacity: 0.22, wavelength: 10, threshold: 0.64, contrast: 9 },
     ],
     barnacles: [
       { center: [418, 112], radius: 13 },

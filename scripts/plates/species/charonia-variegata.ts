@@ -4,7 +4,7 @@ import type { Whorl, WhorlStyle } from '../animals/gastropods/whorl';
 
 const STYLE: WhorlStyle = {
   material: { color: '#dcb98c', shadowColor: '#48240f', gloss: 0.36 },
-  mottling: { pattern: 'patches', color: '#a25e2e', opacity: 0.6, frequency: 0.012 },
+  mottling: { color: '#a25e2e', opacity: 0.6, wavelength: 83 },
   darkCrescentColor: '#552812',
   paleCrescentColor: '#f9efdb',
 };

@@ -1,5 +1,5 @@
 import { createFishPlate } from '../animals/fish/createFishPlate';
-import { createIridescence } from '../animals/fish/iridescence';
+import { createScaleSheen } from '../animals/fish/sheen';
 
 export const plate = createFishPlate({
   palette: { shadow: '#202b33', highlight: '#ffffff', outline: '#73828b' },
@@ -17,7 +17,7 @@ export const plate = createFishPlate({
     scales: { rowCount: 14, length: 22, opacity: 0.85 },
     sheenOpacity: 0.32,
     markings: [
-      ...createIridescence([160, 396], 0.7),
+      ...createScaleSheen([160, 396], 0.7),
       {
         kind: 'stripes',
         depths: [0.16, 0.232, 0.314, 0.405, 0.5, 0.595],

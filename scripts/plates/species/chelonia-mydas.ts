@@ -1,5 +1,4 @@
 import { createTurtlePlate } from '../animals/turtles/createTurtlePlate';
-import { createMottling } from '../drawing/mottling';
 
 const PREFRONTAL_SCALES = [
   '149,259 172,238 206,225 214,239 184,252 164,271',
@@ -38,7 +37,7 @@ export const plate = createTurtlePlate({
     streakOpacity: 0.58,
     gloss: 0.13,
     texture: [
-      createMottling({ color: '#22200f', opacity: 0.34, wavelength: 13, threshold: 0.63, contrast: 9 }),
+      { kind: 'mottling', color: '#22200f', opacity: 0.34, wavelength: 13, threshold: 0.63, contrast: 9 },
     ],
   },
   head: {

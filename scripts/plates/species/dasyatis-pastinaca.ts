@@ -1,5 +1,4 @@
 import { createRayPlate } from '../animals/rays/createRayPlate';
-import { createMottling } from '../drawing/mottling';
 
 export const plate = createRayPlate({
   axis: '20,375 300,375 560,375 620,375 760,388 900,425 1030,440 1125,385 1150,280 1100,185 1040,150',
@@ -42,8 +41,8 @@ export const plate = createRayPlate({
     { outline: '104,56 136,54 190,70 170,84 124,78', color: '#c5b07a', opacity: 0.55, blur: 7 },
   ],
   texture: [
-    createMottling({ color: '#38392b', opacity: 0.2, wavelength: 60, threshold: 0.52, contrast: 3 }),
-    createMottling({ color: '#d5c9a0', opacity: 0.14, wavelength: 9, threshold: 0.58, contrast: 5 }),
+    { kind: 'mottling', color: '#38392b', opacity: 0.2, wavelength: 60, threshold: 0.52, contrast: 3 },
+    { kind: 'mottling', color: '#d5c9a0', opacity: 0.14, wavelength: 9, threshold: 0.58, contrast: 5 },
   ],
   pectoralRadials: {
     bases: '90,30 180,92 290,122 400,100 480,56',

@@ -1,5 +1,5 @@
 import { createFishPlate } from '../animals/fish/createFishPlate';
-import { createIridescence } from '../animals/fish/iridescence';
+import { createScaleSheen } from '../animals/fish/sheen';
 
 const BACK_REGION = '250,262 420,222 640,252 850,340 800,372 600,362 370,342';
 
@@ -20,7 +20,7 @@ export const plate = createFishPlate({
     sheenOpacity: 0.28,
     lateralLine: { path: '330,284 440,274 560,290 685,326 795,362 910,376', dashes: '7 4' },
     markings: [
-      ...createIridescence([240, 392], 0.8),
+      ...createScaleSheen([240, 392], 0.8),
       {
         kind: 'patch',
         outline: '88,380 190,268 280,232 290,280 210,330 150,376',

@@ -1,5 +1,5 @@
 import { createFishPlate } from '../animals/fish/createFishPlate';
-import { createIridescence } from '../animals/fish/iridescence';
+import { createScaleSheen } from '../animals/fish/sheen';
 
 export const plate = createFishPlate({
   palette: { shadow: '#1f2a30', highlight: '#ffffff', outline: '#717f86' },
@@ -23,7 +23,7 @@ export const plate = createFishPlate({
       dashes: '10 3',
     },
     markings: [
-      ...createIridescence([205, 390], 0.8),
+      ...createScaleSheen([205, 390], 0.8),
       {
         kind: 'patch',
         outline: '60,366 140,305 260,270 262,310 190,328 120,360',

@@ -1,5 +1,5 @@
 import { createFishPlate } from '../animals/fish/createFishPlate';
-import { createIridescence } from '../animals/fish/iridescence';
+import { createScaleSheen } from '../animals/fish/sheen';
 
 export const plate = createFishPlate({
   palette: { shadow: '#33322a', highlight: '#fffef8', outline: '#898875' },
@@ -18,7 +18,7 @@ export const plate = createFishPlate({
     sheenOpacity: 0.3,
     lateralLine: { path: '322,278 428,260 550,272 676,312 786,356 895,372', dashes: '8 5' },
     markings: [
-      ...createIridescence([228, 390]),
+      ...createScaleSheen([228, 390]),
       { kind: 'band', depthRange: [0.25, 0.45], color: '#e6cf5e', opacity: 0.28, blur: 18 },
       {
         kind: 'patch',

@@ -1,5 +1,5 @@
 import { createFishPlate } from '../animals/fish/createFishPlate';
-import { createIridescence } from '../animals/fish/iridescence';
+import { createScaleSheen } from '../animals/fish/sheen';
 
 const BARS = { kind: 'bars', color: '#191d1f', distortion: 'rough', blur: 1.3 } as const;
 const DARK_MARGIN = { color: '#191e21', width: 22, opacity: 0.8, blur: 5 };
@@ -21,7 +21,7 @@ export const plate = createFishPlate({
     sheenOpacity: 0.3,
     lateralLine: { path: '322,278 428,250 552,262 682,308 792,356 898,371', dashes: '6 4' },
     markings: [
-      ...createIridescence([230, 394]),
+      ...createScaleSheen([230, 394]),
       {
         ...BARS,
         positionsX: [352, 432, 512, 592, 672, 748],

@@ -1,5 +1,5 @@
 import { createFishPlate } from '../animals/fish/createFishPlate';
-import { createIridescence } from '../animals/fish/iridescence';
+import { createScaleSheen } from '../animals/fish/sheen';
 
 export const plate = createFishPlate({
   palette: { shadow: '#27302f', highlight: '#ffffff', outline: '#74807f' },
@@ -17,7 +17,7 @@ export const plate = createFishPlate({
     scales: { rowCount: 23, length: 19, opacity: 0.9 },
     lateralLine: { path: '312,215 420,192 550,205 680,250 790,298 900,312', dashes: '7 4' },
     markings: [
-      ...createIridescence([230, 338]),
+      ...createScaleSheen([230, 338]),
       {
         kind: 'bars',
         positionsX: [360, 466, 570, 668, 756],

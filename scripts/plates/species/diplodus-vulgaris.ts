@@ -1,5 +1,5 @@
 import { createFishPlate } from '../animals/fish/createFishPlate';
-import { createIridescence } from '../animals/fish/iridescence';
+import { createScaleSheen } from '../animals/fish/sheen';
 import { buildContour } from '../drawing/profile';
 import { drawRibbons } from '../drawing/ribbon';
 
@@ -33,7 +33,7 @@ export const plate = createFishPlate({
     scales: { rowCount: 22, length: 20, opacity: 0.8 },
     lateralLine: { path: '320,272 425,248 550,262 680,308 790,356 895,371', dashes: '7 4' },
     markings: [
-      ...createIridescence([228, 396]),
+      ...createScaleSheen([228, 396]),
       {
         kind: 'stripes',
         depths: [0.17, 0.245, 0.32, 0.395, 0.47, 0.545, 0.62, 0.695, 0.77],

@@ -2,7 +2,7 @@ import { createCaudalKeel } from '../animals/fish/caudalKeel';
 import { createFishPlate } from '../animals/fish/createFishPlate';
 import { createFalcateTips } from '../animals/fish/falcateFin';
 import type { HeadDefinition } from '../animals/fish/fishDefinition';
-import { createFinSheen, createMetallicSheen } from '../animals/fish/metallicSheen';
+import { createFinSheen, createMetallicSheen } from '../animals/fish/sheen';
 import { parsePoints } from '../drawing/geometry';
 import type { Marking } from '../drawing/markings';
 

@@ -1,5 +1,4 @@
 import { createRayPlate } from '../animals/rays/createRayPlate';
-import { createMottling } from '../drawing/mottling';
 
 export const plate = createRayPlate({
   axis: '20,300 250,300 500,300 580,300 720,308 860,312 1010,296 1190,250',
@@ -23,8 +22,8 @@ export const plate = createRayPlate({
     { outline: '6,10 50,42 120,80 160,88 172,54 150,22 80,12', color: '#f0dcbc', opacity: 0.85, blur: 8 },
   ],
   texture: [
-    createMottling({ color: '#6b4d28', opacity: 0.16, wavelength: 50, threshold: 0.52, contrast: 3 }),
-    createMottling({ color: '#f3e5c4', opacity: 0.12, wavelength: 6, threshold: 0.58, contrast: 6 }),
+    { kind: 'mottling', color: '#6b4d28', opacity: 0.16, wavelength: 50, threshold: 0.52, contrast: 3 },
+    { kind: 'mottling', color: '#f3e5c4', opacity: 0.12, wavelength: 6, threshold: 0.58, contrast: 6 },
   ],
   details: [{ path: '630,62 760,46 880,32 1000,19', width: 4, color: '#f3e5c4', opacity: 0.65 }],
   pectoralRadials: {

@@ -5,7 +5,7 @@ export const plate = createBristleWormPlate({
   widths: [58, 98, 108, 112, 112, 110, 104, 96, 84, 64, 20],
   segmentCount: 66,
   skin: { color: '#66603a', shadowColor: '#22160c', gloss: 0.3, bump: { frequency: 0.2, height: 0.8 } },
-  mottling: { pattern: 'patches', color: '#83402a', opacity: 0.6, frequency: 0.008 },
+  mottling: { color: '#83402a', opacity: 0.6, wavelength: 125 },
   segmentLineColor: '#eee2a8',
   flankColor: '#b8562e',
   tufts: [

@@ -1,5 +1,4 @@
 import { createSeahorsePlate } from '../animals/seahorses/createSeahorsePlate';
-import { createMottling } from '../drawing/mottling';
 
 export const plate = createSeahorsePlate({
   colors: {
@@ -11,7 +10,7 @@ export const plate = createSeahorsePlate({
     fin: '#e0d4a4',
   },
   texture: [
-    createMottling({ color: '#4a3212', opacity: 0.4, wavelength: 24, threshold: 0.53, contrast: 5 }),
+    { kind: 'mottling', color: '#4a3212', opacity: 0.4, wavelength: 24, threshold: 0.53, contrast: 5 },
     { kind: 'spots', count: 520, radius: 1.35, spacing: 8, color: '#fffbea', opacity: 0.9 },
   ],
   body: {
@@ -60,12 +59,17 @@ export const plate = createSeahorsePlate({
   ],
   seagrass: {
     backgroundBlades: [
-      { base: [570, 744], tip: [250, 440], bend: -0.2 },
-      { base: [568, 744], tip: [310, 620], bend: -0.2 },
-      { base: [572, 744], tip: [880, 290], bend: -0.2 },
-      { base: [574, 744], tip: [940, 520], bend: -0.08 },
+      { path: '570,744 512,646 440,560 352,492 250,440', width: 18, color: '#5a7d48', twistRad: [-1, 0.5] },
+      { path: '568,744 514,694 452,656 384,632 310,620', width: 17, color: '#4c7044', twistRad: [-1.1, 0.3] },
+      { path: '572,744 682,654 772,548 836,426 880,290', width: 18, color: '#52784a', twistRad: [-0.9, 0.8] },
+      { path: '574,744 672,700 766,646 856,586 940,520', width: 17, color: '#64844c', twistRad: [-1.1, 0.4] },
     ],
-    graspedBlade: { base: [571, 744], tip: [330, 290], bend: -0.2 },
+    graspedBlade: {
+      path: '571,744 545,612 496,493 424,385 330,290',
+      width: 19,
+      color: '#5c8250',
+      twistRad: [-1.1, 0.5],
+    },
     crossingFraction: 0.17,
   },
 });

@@ -1,5 +1,5 @@
 import { createFishPlate } from '../animals/fish/createFishPlate';
-import { createIridescence } from '../animals/fish/iridescence';
+import { createScaleSheen } from '../animals/fish/sheen';
 
 const BARS = { kind: 'bars', color: '#54402c', bow: 5, distortion: 'rough', blur: 1.2 } as const;
 
@@ -20,7 +20,7 @@ export const plate = createFishPlate({
     sheenOpacity: 0.32,
     lateralLine: { path: '332,300 440,290 560,302 685,334 795,366 910,378', dashes: '7 4' },
     markings: [
-      ...createIridescence([242, 398]),
+      ...createScaleSheen([242, 398]),
       {
         ...BARS,
         positionsX: [338, 420, 502, 584, 666, 748, 828],

@@ -93,7 +93,7 @@ export const plate = createDecapodiformPlate({
   ],
   armStripes: { offsets: [0], color: '#ab5634', width: 8, blur: 2.5 },
   skin: { color: '#ead5c6', shadowColor: '#6e3832', gloss: 0.4 },
-  mottling: { pattern: 'patches', color: '#cf7a5c', opacity: 0.4, frequency: 0.035 },
+  mottling: { color: '#cf7a5c', opacity: 0.4, wavelength: 29 },
   chromatophores: [
     { count: 3000, radius: 1.05, color: '#b04e32', opacity: 0.7 },
     { count: 460, radius: 2.2, color: '#822a1c', opacity: 0.72 },

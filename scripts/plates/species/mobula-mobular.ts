@@ -1,5 +1,4 @@
 import { createRayPlate } from '../animals/rays/createRayPlate';
-import { createMottling } from '../drawing/mottling';
 
 export const plate = createRayPlate({
   axis: '450,40 520,215 590,390 640,515 660,565 715,650 820,700 960,690 1080,630 1180,560',
@@ -39,8 +38,8 @@ export const plate = createRayPlate({
     { path: '4,58 40,58 90,58', width: 18, color: '#0d1320', opacity: 0.8, blur: 3 },
   ],
   texture: [
-    createMottling({ color: '#101828', opacity: 0.22, wavelength: 70, threshold: 0.52, contrast: 3 }),
-    createMottling({ color: '#a3b8d2', opacity: 0.06, wavelength: 8, threshold: 0.58, contrast: 5 }),
+    { kind: 'mottling', color: '#101828', opacity: 0.22, wavelength: 70, threshold: 0.52, contrast: 3 },
+    { kind: 'mottling', color: '#a3b8d2', opacity: 0.06, wavelength: 8, threshold: 0.58, contrast: 5 },
   ],
   details: [
     {

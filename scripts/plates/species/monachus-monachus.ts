@@ -1,6 +1,5 @@
 import { createSealPlate } from '../animals/seals/createSealPlate';
 import { createDomes, createRidges } from '../drawing/lighting/relief';
-import { createMottling } from '../drawing/mottling';
 
 const WHISKER_PADS = ['82,280 104,262 140,262 164,284 140,306 102,308', '48,278 58,260 74,268 77,294 60,300'];
 const CHIN = '76,310 110,314 156,312 140,334 96,332';
@@ -41,8 +40,8 @@ export const plate = createSealPlate({
       opacity: 0.8,
       blur: 9,
     },
-    createMottling({ color: '#29221d', opacity: 0.24, wavelength: 42, threshold: 0.54, contrast: 4 }),
-    createMottling({ color: '#cbbfa9', opacity: 0.07, wavelength: 13, threshold: 0.62, contrast: 7 }),
+    { kind: 'mottling', color: '#29221d', opacity: 0.24, wavelength: 42, threshold: 0.54, contrast: 4 },
+    { kind: 'mottling', color: '#cbbfa9', opacity: 0.07, wavelength: 13, threshold: 0.62, contrast: 7 },
     {
       kind: 'patch',
       outline: '560,546 574,484 612,454 664,450 716,432 756,438 782,466 806,516 690,570',

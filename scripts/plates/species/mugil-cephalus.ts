@@ -1,5 +1,5 @@
 import { createFishPlate } from '../animals/fish/createFishPlate';
-import { createIridescence } from '../animals/fish/iridescence';
+import { createScaleSheen } from '../animals/fish/sheen';
 import { maskLayers } from '../drawing/compositing';
 import type { Point } from '../drawing/geometry';
 import { drawRibbons } from '../drawing/ribbon';
@@ -47,7 +47,7 @@ export const plate = createFishPlate({
     ],
     scales: { rowCount: 14, length: 25, opacity: 1 },
     markings: [
-      ...createIridescence([170, 400], 0.55),
+      ...createScaleSheen([170, 400], 0.55),
       {
         kind: 'stripes',
         depths: [0.16, 0.232, 0.314, 0.405, 0.5, 0.595, 0.686],

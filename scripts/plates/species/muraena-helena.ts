@@ -150,8 +150,14 @@ export const plate = createFishPlate({
         blur: 8,
       },
       { kind: 'ellipse', center: [346, 208], radius: [20, 16], color: '#0d0806', opacity: 0.9, blur: 4 },
-      { kind: 'ellipse', center: [346, 209], radius: [11, 7], color: '#8a6c48', blur: 1 },
-      { kind: 'ellipse', center: [345, 207], radius: [10, 6], color: '#030202' },
+      {
+        kind: 'ribbons',
+        paths: ['335,212 346,213 357,206'],
+        width: 2.4,
+        color: '#8a6c48',
+        opacity: 0.6,
+        blur: 0.8,
+      },
     ],
   },
   head: {

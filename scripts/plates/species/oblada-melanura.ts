@@ -1,5 +1,5 @@
 import { createFishPlate } from '../animals/fish/createFishPlate';
-import { createIridescence } from '../animals/fish/iridescence';
+import { createScaleSheen } from '../animals/fish/sheen';
 
 export const plate = createFishPlate({
   palette: { shadow: '#1f2b38', highlight: '#ffffff', outline: '#6e8090' },
@@ -23,7 +23,7 @@ export const plate = createFishPlate({
       dashes: '7 3',
     },
     markings: [
-      ...createIridescence([202, 400]),
+      ...createScaleSheen([202, 400]),
       {
         kind: 'stripes',
         depths: [0.1, 0.17, 0.26, 0.335, 0.41, 0.485, 0.56, 0.635, 0.71],

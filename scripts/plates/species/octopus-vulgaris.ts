@@ -66,10 +66,10 @@ export const plate = createOctopusPlate({
   ],
   skin: { color: '#9e6344', shadowColor: SHADOW_COLOR, gloss: 0.2, bump: { frequency: 0.11, height: 3 } },
   mottling: [
-    { pattern: 'patches', color: '#a39782', opacity: 0.7, frequency: 0.011 },
-    { pattern: 'patches', color: '#6c2c1b', opacity: 0.7, frequency: 0.022 },
-    { pattern: 'patches', color: '#d8bc98', opacity: 0.4, frequency: 0.034 },
-    { pattern: 'veins', color: '#4a1d12', opacity: 0.3, frequency: 0.075 },
+    { color: '#a39782', opacity: 0.7, wavelength: 91 },
+    { color: '#6c2c1b', opacity: 0.7, wavelength: 45 },
+    { color: '#d8bc98', opacity: 0.4, wavelength: 29 },
+    { pattern: 'veins', color: '#4a1d12', opacity: 0.3, wavelength: 13 },
   ],
   tubercles: {
     count: 420,

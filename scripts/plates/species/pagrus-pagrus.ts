@@ -1,5 +1,5 @@
 import { createFishPlate } from '../animals/fish/createFishPlate';
-import { createIridescence } from '../animals/fish/iridescence';
+import { createScaleSheen } from '../animals/fish/sheen';
 
 export const plate = createFishPlate({
   palette: { shadow: '#4d2428', highlight: '#fff7f4', outline: '#ad7b7a' },
@@ -19,7 +19,7 @@ export const plate = createFishPlate({
     grainOpacity: 0.1,
     lateralLine: { path: '312,266 425,252 550,270 678,314 788,358 898,374', dashes: '8 4' },
     markings: [
-      ...createIridescence([228, 390]),
+      ...createScaleSheen([228, 390]),
       {
         kind: 'patch',
         outline: '96,400 140,272 240,208 266,244 186,310 160,392',

@@ -125,7 +125,7 @@ export const plate = createLobsterPlate({
     },
   ],
   shell: { color: '#9a3b22', shadowColor: SHADOW_COLOR, gloss: 0.3, bump: { frequency: 0.2, height: 1 } },
-  mottling: { pattern: 'patches', color: '#561a1c', opacity: 0.38, frequency: 0.05 },
+  mottling: { color: '#561a1c', opacity: 0.38, wavelength: 20 },
   tubercles: {
     radius: 2.6,
     color: '#c0602f',

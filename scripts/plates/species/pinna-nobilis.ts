@@ -25,11 +25,11 @@ const NEAR_VALVE: Valve = {
     gloss: 0.2,
     bump: { frequency: 0.12, height: 2 },
   },
-  mottling: { pattern: 'patches', color: '#743a18', opacity: 0.35, frequency: 0.02 },
+  mottling: { color: '#743a18', opacity: 0.35, wavelength: 50 },
   scaleColor: '#ead6aa',
   crusts: [
-    { pattern: 'patches', color: '#585c2c', opacity: 0.75, frequency: 0.013 },
-    { pattern: 'patches', color: '#c8a898', opacity: 0.45, frequency: 0.031 },
+    { color: '#585c2c', opacity: 0.75, wavelength: 77 },
+    { color: '#c8a898', opacity: 0.45, wavelength: 32 },
   ],
   markings: [
     {

@@ -1,7 +1,7 @@
 import { createFishPlate } from '../animals/fish/createFishPlate';
 import { createFalcateTips } from '../animals/fish/falcateFin';
 import type { HeadDefinition } from '../animals/fish/fishDefinition';
-import { createMetallicSheen } from '../animals/fish/metallicSheen';
+import { createMetallicSheen } from '../animals/fish/sheen';
 
 const head = {
   eye: { center: [180, 340], radius: 21, irisColor: '#d8d2a8' },

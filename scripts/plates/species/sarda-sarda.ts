@@ -1,7 +1,7 @@
 import { createCaudalKeel } from '../animals/fish/caudalKeel';
 import { createFishPlate } from '../animals/fish/createFishPlate';
 import type { HeadDefinition } from '../animals/fish/fishDefinition';
-import { createFinSheen, createMetallicSheen } from '../animals/fish/metallicSheen';
+import { createFinSheen, createMetallicSheen } from '../animals/fish/sheen';
 
 const head = {
   eye: { center: [136, 353], radius: 15, irisColor: '#cfd0bb' },

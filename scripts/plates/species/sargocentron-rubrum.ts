@@ -96,7 +96,7 @@ export const plate = createFishPlate({
     dorsal: [
       {
         startX: 344,
-        endX: 676,
+        endX: 690,
         spineCount: 11,
         rayCount: 0,
         spineWidth: 7,

@@ -1,5 +1,5 @@
 import { createFishPlate } from '../animals/fish/createFishPlate';
-import { createIridescence } from '../animals/fish/iridescence';
+import { createScaleSheen } from '../animals/fish/sheen';
 
 export const plate = createFishPlate({
   palette: { shadow: '#263339', highlight: '#ffffff', outline: '#72848a' },
@@ -17,7 +17,7 @@ export const plate = createFishPlate({
     scales: { rowCount: 22, length: 16, opacity: 0.85 },
     lateralLine: { path: '284,296 420,282 555,294 684,328 795,362 906,375', dashes: '6 3', opacity: 0.5 },
     markings: [
-      ...createIridescence([184, 398], 0.7),
+      ...createScaleSheen([184, 398], 0.7),
       {
         kind: 'patch',
         outline: '96,366 150,286 250,246 256,286 180,320 135,366',

@@ -1,7 +1,7 @@
 import { createCaudalKeel } from '../animals/fish/caudalKeel';
 import { createFishPlate } from '../animals/fish/createFishPlate';
 import type { HeadDefinition } from '../animals/fish/fishDefinition';
-import { createFinSheen, createMetallicSheen } from '../animals/fish/metallicSheen';
+import { createFinSheen, createMetallicSheen } from '../animals/fish/sheen';
 import { createRange } from '../drawing/geometry';
 import type { Profile } from '../drawing/profile';
 import { createRandom } from '../drawing/random';

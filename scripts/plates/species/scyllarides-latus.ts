@@ -139,7 +139,7 @@ export const plate = createLobsterPlate({
     },
   ],
   shell: { color: '#88452a', shadowColor: SHADOW_COLOR, gloss: 0.16, bump: { frequency: 0.2, height: 1.4 } },
-  mottling: { pattern: 'patches', color: '#54281a', opacity: 0.5, frequency: 0.025 },
+  mottling: { color: '#54281a', opacity: 0.5, wavelength: 40 },
   tubercles: { radius: 4.8, color: '#a86238', tipColor: '#f0c890', shadowColor: SHADOW_COLOR, opacity: 0.62 },
   eye: { center: [314, 130], radius: 9 },
 });

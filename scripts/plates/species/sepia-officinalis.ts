@@ -1,6 +1,6 @@
 import { createDecapodiformPlate } from '../animals/cephalopods/createDecapodiformPlate';
-import { drawCephalopodEye } from '../animals/cephalopods/liddedEye';
 import { drawZebraStripes } from '../animals/cephalopods/zebraStripes';
+import { drawLiddedEye } from '../drawing/liddedEye';
 
 const SHADOW_COLOR = '#33200f';
 const STRIPE_COLOR = '#f1e4c6';
@@ -120,14 +120,14 @@ export const plate = createDecapodiformPlate({
   ],
   armStripes: { offsets: [-0.55, 0, 0.55], color: STRIPE_COLOR, width: 4.5, blur: 0.6 },
   skin: { color: '#9a7c56', shadowColor: SHADOW_COLOR, gloss: 0.24, bump: { frequency: 0.16, height: 1.2 } },
-  mottling: { pattern: 'patches', color: '#5a3418', opacity: 0.55, frequency: 0.045 },
+  mottling: { color: '#5a3418', opacity: 0.55, wavelength: 22 },
   chromatophores: [
     { count: 2200, radius: 1.3, color: '#3a2110', opacity: 0.45 },
     { count: 300, radius: 1.9, color: '#fbf3de', opacity: 0.6 },
   ],
   suckerColors: { rim: '#f5ebd6', cup: '#cbb08a', shadow: '#57401f' },
   drawEyes: () =>
-    drawCephalopodEye({
+    drawLiddedEye({
       center: [372, 402],
       radius: 35,
       pupil: 'wShaped',

@@ -105,7 +105,7 @@ export const plate = createDecapodiformPlate({
   ],
   armStripes: { offsets: [0], color: '#8f6230', width: 11, blur: 3 },
   skin: { color: '#e4d2ae', shadowColor: '#54401f', gloss: 0.38 },
-  mottling: { pattern: 'patches', color: '#b48a48', opacity: 0.42, frequency: 0.035 },
+  mottling: { color: '#b48a48', opacity: 0.42, wavelength: 29 },
   chromatophores: [
     { count: 2400, radius: 1.3, color: '#84541f', opacity: 0.65 },
     { count: 460, radius: 2.2, color: '#553014', opacity: 0.7 },

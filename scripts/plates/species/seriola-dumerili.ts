@@ -1,7 +1,7 @@
 import { createFishPlate } from '../animals/fish/createFishPlate';
 import { createFalcateTips } from '../animals/fish/falcateFin';
 import type { HeadDefinition } from '../animals/fish/fishDefinition';
-import { createMetallicSheen } from '../animals/fish/metallicSheen';
+import { createMetallicSheen } from '../animals/fish/sheen';
 
 const head = {
   eye: { center: [146, 342], radius: 20, irisColor: '#d3b566' },

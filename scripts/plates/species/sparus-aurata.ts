@@ -1,5 +1,5 @@
 import { createFishPlate } from '../animals/fish/createFishPlate';
-import { createIridescence } from '../animals/fish/iridescence';
+import { createScaleSheen } from '../animals/fish/sheen';
 
 const GILL_PATCH = {
   kind: 'patch',
@@ -26,7 +26,7 @@ export const plate = createFishPlate({
     sheenOpacity: 0.32,
     lateralLine: { path: '330,274 430,260 555,276 682,316 792,358 905,374', dashes: '6 3' },
     markings: [
-      ...createIridescence([218, 392]),
+      ...createScaleSheen([218, 392]),
       {
         kind: 'stripes',
         depths: [0.12, 0.19, 0.26, 0.33, 0.4, 0.47, 0.54, 0.61],

@@ -1,6 +1,6 @@
 import { createFishPlate } from '../animals/fish/createFishPlate';
 import type { HeadDefinition } from '../animals/fish/fishDefinition';
-import { createMetallicSheen } from '../animals/fish/metallicSheen';
+import { createMetallicSheen } from '../animals/fish/sheen';
 import { createRange } from '../drawing/geometry';
 
 const head = {

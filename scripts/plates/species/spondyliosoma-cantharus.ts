@@ -1,5 +1,5 @@
 import { createFishPlate } from '../animals/fish/createFishPlate';
-import { createIridescence } from '../animals/fish/iridescence';
+import { createScaleSheen } from '../animals/fish/sheen';
 import { createRange } from '../drawing/geometry';
 import type { Marking } from '../drawing/markings';
 import { createRandom } from '../drawing/random';
@@ -38,7 +38,7 @@ export const plate = createFishPlate({
     scales: { rowCount: 26, length: 16, opacity: 0.75 },
     lateralLine: { path: '304,284 420,254 550,264 680,308 790,356 897,373', width: 3, dashes: '6 3' },
     markings: [
-      ...createIridescence([210, 402], 0.55),
+      ...createScaleSheen([210, 402], 0.55),
       ...createRange(12, 0.14, 0.78).map(createBrokenLine),
       {
         kind: 'patch',

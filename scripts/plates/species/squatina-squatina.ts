@@ -1,5 +1,4 @@
 import { createRayPlate } from '../animals/rays/createRayPlate';
-import { createMottling } from '../drawing/mottling';
 
 export const plate = createRayPlate({
   axis: '15,375 300,375 620,375 700,375 830,384 960,384 1080,362 1190,325',
@@ -24,8 +23,8 @@ export const plate = createRayPlate({
     { path: '190,172 322,278 388,304 450,204 478,144', width: 34, color: '#c7b08a', opacity: 0.65, blur: 11 },
   ],
   texture: [
-    createMottling({ color: '#54442e', opacity: 0.32, wavelength: 44, threshold: 0.55, contrast: 6 }),
-    createMottling({ color: '#33281a', opacity: 0.45, wavelength: 5, threshold: 0.66, contrast: 12 }),
+    { kind: 'mottling', color: '#54442e', opacity: 0.32, wavelength: 44, threshold: 0.55, contrast: 6 },
+    { kind: 'mottling', color: '#33281a', opacity: 0.45, wavelength: 5, threshold: 0.66, contrast: 12 },
     { kind: 'spots', count: 300, radius: 1.7, spacing: 20, color: '#f5ecd6', opacity: 0.7 },
     { kind: 'spots', count: 160, radius: 2.3, spacing: 27, color: '#33281a', opacity: 0.55 },
   ],

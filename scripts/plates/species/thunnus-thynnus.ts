@@ -2,7 +2,7 @@ import { createCaudalKeel } from '../animals/fish/caudalKeel';
 import { createFishPlate } from '../animals/fish/createFishPlate';
 import { createFalcateTips } from '../animals/fish/falcateFin';
 import type { HeadDefinition } from '../animals/fish/fishDefinition';
-import { createFinSheen, createMetallicSheen } from '../animals/fish/metallicSheen';
+import { createFinSheen, createMetallicSheen } from '../animals/fish/sheen';
 
 const head = {
   eye: { center: [146, 352], radius: 17, irisColor: '#a5ada2', pupilScale: [0.62, 0.6] },

@@ -1,5 +1,4 @@
 import { createRayPlate } from '../animals/rays/createRayPlate';
-import { createMottling } from '../drawing/mottling';
 
 export const plate = createRayPlate({
   axis: '40,375 300,375 640,375 720,375 860,380 1000,372 1160,345',
@@ -34,9 +33,9 @@ export const plate = createRayPlate({
   ],
   texture: [
     { kind: 'cells', cellSize: 19, gap: 6, color: '#6a4222', opacity: 0.62, distortion: 'mottled' },
-    createMottling({ color: '#3d2312', opacity: 0.42, wavelength: 30, threshold: 0.56, contrast: 10 }),
-    createMottling({ color: '#eedcb0', opacity: 0.55, wavelength: 26, threshold: 0.62, contrast: 9 }),
-    createMottling({ color: '#5a3216', opacity: 0.25, wavelength: 120, threshold: 0.5, contrast: 4 }),
+    { kind: 'mottling', color: '#3d2312', opacity: 0.42, wavelength: 30, threshold: 0.56, contrast: 10 },
+    { kind: 'mottling', color: '#eedcb0', opacity: 0.55, wavelength: 26, threshold: 0.62, contrast: 9 },
+    { kind: 'mottling', color: '#5a3216', opacity: 0.25, wavelength: 120, threshold: 0.5, contrast: 4 },
   ],
   pectoralRadials: {
     bases: '110,190 225,250 330,238 410,170 470,100',

@@ -1,7 +1,7 @@
 import { createCaudalKeel } from '../animals/fish/caudalKeel';
 import { createFishPlate } from '../animals/fish/createFishPlate';
 import type { HeadDefinition } from '../animals/fish/fishDefinition';
-import { createFinSheen, createMetallicSheen } from '../animals/fish/metallicSheen';
+import { createFinSheen, createMetallicSheen } from '../animals/fish/sheen';
 
 const head = {
   eye: { center: [400, 361], radius: 19, irisColor: '#6690b2', pupilScale: [0.62, 0.6] },

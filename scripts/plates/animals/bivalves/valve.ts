@@ -10,12 +10,12 @@ import {
 } from '../../drawing/geometry';
 import { drawMaterialPart, type Material } from '../../drawing/lighting/material';
 import { drawMarkings, type Marking } from '../../drawing/markings';
+import { drawMottling, type Mottling } from '../../drawing/mottling';
 import { createRandom } from '../../drawing/random';
 import { drawRibbons } from '../../drawing/ribbon';
 import { drawEllipse, strokePolylines } from '../../drawing/shapes';
 import { createSampler, sampleSpline } from '../../drawing/spline';
 import type { Markup } from '../../drawing/svg';
-import { drawMottling, type Mottling } from '../../invertebrates/mottling';
 
 export interface Valve {
   /** The point from which the shell grows. */

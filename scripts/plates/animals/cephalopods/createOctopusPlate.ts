@@ -1,17 +1,17 @@
 import { maskLayers } from '../../drawing/compositing';
 import { getBounds, interpolatePoint, type Point } from '../../drawing/geometry';
+import { drawLiddedEye } from '../../drawing/liddedEye';
 import { drawMaterialPart } from '../../drawing/lighting/material';
 import { drawMarkings } from '../../drawing/markings';
+import { drawMottling } from '../../drawing/mottling';
 import { drawRibbons } from '../../drawing/ribbon';
 import { fillPolygons } from '../../drawing/shapes';
 import { drawTubercles } from '../../drawing/speckles';
 import { sampleClosedSpline, sampleSpline } from '../../drawing/spline';
 import type { Markup } from '../../drawing/svg';
 import { buildAxialLine } from '../../drawing/tube';
-import { drawMottling } from '../../invertebrates/mottling';
 import type { Plate } from '../../plate';
 import { createArm, drawOralSurfaces, drawSuckers, type Arm } from './arm';
-import { drawCephalopodEye } from './liddedEye';
 import type { OctopusDefinition } from './octopusDefinition';
 
 /** Distances along an arm: where the web ends on the arm, and where its free edge is deepest. */
@@ -100,7 +100,7 @@ export function createOctopusPlate(octopus: OctopusDefinition): Plate {
           ],
         ),
         ...arms.map((arm) => drawSuckers(arm, octopus.suckerColors)),
-        drawCephalopodEye(octopus.eye),
+        drawLiddedEye(octopus.eye),
       ];
     },
   };

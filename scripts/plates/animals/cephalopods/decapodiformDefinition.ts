@@ -1,9 +1,9 @@
 import type { PointList } from '../../drawing/geometry';
 import type { Material } from '../../drawing/lighting/material';
 import type { Marking } from '../../drawing/markings';
+import type { Mottling } from '../../drawing/mottling';
 import type { SpeckleStyle } from '../../drawing/speckles';
 import type { Markup } from '../../drawing/svg';
-import type { Mottling } from '../../invertebrates/mottling';
 import type { ArmDefinition, SuckerColors } from './arm';
 import type { MantleFin, MantleFinStyle } from './mantleFin';
 

@@ -1,10 +1,10 @@
 import type { PointList } from '../../drawing/geometry';
+import type { LiddedEye } from '../../drawing/liddedEye';
 import type { Material } from '../../drawing/lighting/material';
 import type { Marking } from '../../drawing/markings';
+import type { Mottling } from '../../drawing/mottling';
 import type { TubercleStyle } from '../../drawing/speckles';
-import type { Mottling } from '../../invertebrates/mottling';
 import type { ArmDefinition, SuckerColors } from './arm';
-import type { CephalopodEye } from './liddedEye';
 
 export interface OctopusDefinition {
   /** The mantle, the head and the crown from which the arms leave. */
@@ -20,5 +20,5 @@ export interface OctopusDefinition {
   oralColor: string;
   suckerColors: SuckerColors;
   markings: readonly Marking[];
-  eye: CephalopodEye;
+  eye: LiddedEye;
 }

@@ -27,7 +27,7 @@ interface AxialFinShape {
  * Coordinates for a body that doubles back, where one x has several depths and a `Profile` is ambiguous.
  * Depth is 0 on the dorsal edge and 1 on the ventral edge.
  */
-export interface BodyAxis {
+interface BodyAxis {
   buildContour: (depth: number, range?: AxisRange) => Point[];
   buildBand: (startDepth: number, endDepth: number, range?: AxisRange) => Point[];
   buildFin: (shape: AxialFinShape) => FinDefinition;

@@ -1,6 +1,5 @@
 import { getDistance, type Point } from '../../drawing/geometry';
-import { createProfile, type Profile } from '../../drawing/profile';
-import { getThickness } from '../../drawing/shading';
+import { createProfile, getThickness, type Profile } from '../../drawing/profile';
 import { createArc, sampleCurve, sampleSpline, type Sampler } from '../../drawing/spline';
 import type { FishDefinition } from './fishDefinition';
 

@@ -4,18 +4,26 @@ import { getBounds } from '../../drawing/geometry';
 import { drawMarkings } from '../../drawing/markings';
 import { drawRibbons } from '../../drawing/ribbon';
 import { drawLine, fillPolygons, strokePolylines } from '../../drawing/shapes';
-import { sampleCurve, sampleSpline } from '../../drawing/spline';
+import { sampleCurve, sampleSpline, type Sampler } from '../../drawing/spline';
 import type { Markup } from '../../drawing/svg';
 import type { ResolvedFin } from './finDefinition';
 import { buildFinGeometry } from './finGeometry';
 import { drawFreeRay, drawRaySpots, drawSoftRays, drawSpines } from './finRays';
+
+/** In a fin without notches, the spines end inside the membrane at this fraction of the ray length. */
+const EMBEDDED_SPINE_EXTENT = 0.75;
 
 /** `sheathColor` is the skin that covers the base of the rays and joins the fin to the body. */
 export function drawFin(fin: ResolvedFin, outlineColor: string, sheathColor?: string): Markup {
   const { spineCount = 0, margins = [], leadingEdge, freeRays } = fin;
   const { rays, freeEdge, outline } = buildFinGeometry(fin);
   const membrane = [...outline, ...sampleSpline(fin.base).reverse()];
-  const spines = rays.slice(0, spineCount);
+  const spineExtent = fin.notchDepth === 0 ? EMBEDDED_SPINE_EXTENT : 1;
+  const spines = rays.slice(0, spineCount).map(
+    (ray): Sampler =>
+      (fraction) =>
+        ray(fraction * spineExtent),
+  );
   return [
     fillPolygons([membrane], { color: fin.membraneColor, opacity: fin.opacity }),
     clipLayers(membrane, [

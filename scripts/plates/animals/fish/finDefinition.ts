@@ -56,7 +56,7 @@ export interface MedianFinDefinition extends FinStyle {
 }
 
 /** `tips` runs from the upper lobe to the lower lobe, and makes the fin forked, lunate, truncate or rounded. */
-export interface CaudalFinDefinition extends FinStyle {
+interface CaudalFinDefinition extends FinStyle {
   tips: PointList;
 }
 

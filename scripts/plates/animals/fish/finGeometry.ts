@@ -3,7 +3,7 @@ import { createRandom } from '../../drawing/random';
 import { createArc, createSampler, sampleCurve, sampleSpline, type Sampler } from '../../drawing/spline';
 import type { FinDefinition } from './finDefinition';
 
-export interface FinGeometry {
+interface FinGeometry {
   /** Spines, then soft rays, each from its base to its tip. */
   rays: Sampler[];
   freeEdge: Point[];

@@ -3,9 +3,9 @@ import type { Point, PointList } from '../../drawing/geometry';
 import type { Marking } from '../../drawing/markings';
 import type { Profile } from '../../drawing/profile';
 import type { RibbonWidth } from '../../drawing/ribbon';
-import type { Countershading } from '../../drawing/shading';
 import type { Stroke } from '../../drawing/shapes';
 import type { Markup } from '../../drawing/svg';
+import type { Countershading } from './countershading';
 import type { FinsDefinition } from './finDefinition';
 
 export interface Palette {

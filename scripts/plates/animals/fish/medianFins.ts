@@ -65,12 +65,10 @@ function drawFinlets(row: FinletRow, profile: Profile): Markup {
       const [baseX, baseY] = getBasePoint(profile, side, x + pitch * pitchFraction);
       return [baseX, baseY + height * heightFraction];
     };
-    const apex = getPoint(0.56, 1.1);
-    const rearTip = getPoint(1.08, 0.56);
+    const apex = getPoint(0.95, 1.08);
     const outline = [
-      ...sampleSpline([getPoint(0, 0), getPoint(0.24, 0.68), apex]),
-      ...sampleSpline([apex, getPoint(0.74, 0.76), rearTip]),
-      ...sampleSpline([rearTip, getPoint(0.74, 0.32), getPoint(0.62, 0)]),
+      ...sampleSpline([getPoint(0, 0), getPoint(0.34, 0.66), apex]),
+      ...sampleSpline([apex, getPoint(0.8, 0.52), getPoint(0.9, 0)]),
     ];
     const stops = [
       [0, row.edgeColor],

@@ -7,7 +7,8 @@ import {
   interpolateValues,
   translatePoints,
 } from '../../drawing/geometry';
-import { drawCastShadow, drawSolid } from '../../drawing/lighting/castShadow';
+import { drawCastShadow } from '../../drawing/lighting/castShadow';
+import { drawReliefPart } from '../../drawing/lighting/relief';
 import { drawRibbon, drawRibbons } from '../../drawing/ribbon';
 import { drawEllipse, fillPolygons, strokePolylines } from '../../drawing/shapes';
 import {
@@ -88,13 +89,11 @@ function drawMaxilla({ maxilla }: MouthDefinition, palette: Palette, geometry: B
   const frontFade = drawEllipse(front, (right - left) * 0.35, { color: '#000', blur: (right - left) * 0.15 });
   return maskLayers(frontFade, [
     drawCastShadow(polygon, geometry.outline, 4, 0.4),
-    drawSolid(polygon, {
+    drawReliefPart(polygon, {
       color: maxilla.color,
-      shadowColor: palette.shadow,
-      highlightColor: palette.highlight,
       outlineColor: palette.outline,
-      shadowOpacity: 0.35,
-      relief: 6,
+      heightScale: 0.6,
+      gloss: 0.07,
     }),
   ]);
 }

@@ -7,11 +7,11 @@ import {
   type PointList,
 } from '../../drawing/geometry';
 import { drawMaterialPart, type Material } from '../../drawing/lighting/material';
+import { drawMottling, type Mottling } from '../../drawing/mottling';
 import { createRandom } from '../../drawing/random';
 import { fillPolygons, strokePolylines } from '../../drawing/shapes';
 import { createSampler } from '../../drawing/spline';
 import type { Markup } from '../../drawing/svg';
-import { drawMottling, type Mottling } from '../../invertebrates/mottling';
 
 export interface Whorl {
   /** Both edges run towards the apex. */

@@ -1,10 +1,10 @@
 import { applyEffects } from '../../drawing/filters';
 import { getBounds, translatePoints, type Point } from '../../drawing/geometry';
 import { drawMaterialPart } from '../../drawing/lighting/material';
+import { drawMottling } from '../../drawing/mottling';
 import { drawRibbon } from '../../drawing/ribbon';
 import { drawEllipse, drawShape, fillPolygons } from '../../drawing/shapes';
 import type { Markup } from '../../drawing/svg';
-import { drawMottling } from '../../invertebrates/mottling';
 import type { Plate } from '../../plate';
 import { buildFlagellumSurface, buildLimbSurface } from './appendages';
 import type { LobsterDefinition, LobsterPart, PairedMarking } from './lobsterDefinition';

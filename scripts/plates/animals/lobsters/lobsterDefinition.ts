@@ -1,9 +1,9 @@
 import type { Point, PointList } from '../../drawing/geometry';
 import type { Material } from '../../drawing/lighting/material';
+import type { Mottling } from '../../drawing/mottling';
 import type { RibbonPaint } from '../../drawing/ribbon';
 import type { Paint } from '../../drawing/shapes';
 import type { TubercleStyle } from '../../drawing/speckles';
-import type { Mottling } from '../../invertebrates/mottling';
 
 /** Drawn on both sides of the midline. */
 export type PairedMarking = ({ outline: PointList } & Paint) | ({ path: PointList } & RibbonPaint);

@@ -1,5 +1,7 @@
+import { maskLayers } from '../../drawing/compositing';
 import {
   createRange,
+  getDistance,
   interpolatePoint,
   translatePoints,
   type Point,
@@ -8,13 +10,14 @@ import {
 import { drawCastShadow } from '../../drawing/lighting/castShadow';
 import { drawReliefPart } from '../../drawing/lighting/relief';
 import type { Marking } from '../../drawing/markings';
-import { strokePolylines } from '../../drawing/shapes';
+import { drawLine, strokePolylines } from '../../drawing/shapes';
 import { createSampler, sampleClosedSpline, sampleCurve, sampleSpline } from '../../drawing/spline';
 import type { Markup } from '../../drawing/svg';
 import type { BodyFrame } from './bodyFrame';
 import type { Radials, RayDefinition } from './rayDefinition';
 
 const MEDIAN_FIN_FIBER_COUNT = 26;
+const FADE_PER_BASE_LENGTH = 0.18;
 
 function createStriations(paths: readonly PointList[], { colors }: RayDefinition): Marking[] {
   return [
@@ -98,9 +101,19 @@ export function drawCaudalFin(ray: RayDefinition, frame: BodyFrame, body: readon
   return drawMedianFin(fin, ray) + drawCastShadow(body, fin, 4);
 }
 
+/** Fades the base of `fin` into the back. */
+function drawDorsalFin(fin: readonly Point[], ray: RayDefinition, body: readonly Point[]): Markup {
+  const base = [fin[0], fin[fin.length - 1]] as const;
+  const fadeWidth = getDistance(...base) * FADE_PER_BASE_LENGTH;
+  return maskLayers(drawLine(base, { color: '#000', width: fadeWidth, blur: fadeWidth * 0.25 }), [
+    drawCastShadow(translatePoints(fin, [6, -8]), body, 7, 0.7),
+    drawMedianFin(fin, ray),
+  ]);
+}
+
 export function drawDorsalFins(ray: RayDefinition, frame: BodyFrame, body: readonly Point[]): Markup {
   return (ray.dorsalFins ?? [])
     .map((outline) => frame.projectPoints(sampleSpline(outline)))
-    .map((fin) => drawCastShadow(translatePoints(fin, [6, -6]), body, 7, 0.7) + drawMedianFin(fin, ray))
+    .map((fin) => drawDorsalFin(fin, ray, body))
     .join('');
 }

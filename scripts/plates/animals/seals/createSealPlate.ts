@@ -2,7 +2,6 @@ import { clipLayers } from '../../drawing/compositing';
 import { getDistance, interpolatePoint } from '../../drawing/geometry';
 import { createRidges, drawReliefPart } from '../../drawing/lighting/relief';
 import type { Marking } from '../../drawing/markings';
-import { createMottling } from '../../drawing/mottling';
 import { createRandom } from '../../drawing/random';
 import { strokePolylines } from '../../drawing/shapes';
 import { createSampler, sampleClosedSpline, sampleCurve } from '../../drawing/spline';
@@ -42,7 +41,7 @@ function drawFlipper(
     grainOpacity: 0.35,
     forms: [createRidges(digits, [0, 6, 11, 10], 0.7, 2.5)],
     markings: [
-      createMottling({ color: colors.shadow, opacity: 0.25, wavelength: 26, threshold: 0.52, contrast: 4 }),
+      { kind: 'mottling', color: colors.shadow, opacity: 0.25, wavelength: 26, threshold: 0.52, contrast: 4 },
     ],
     overlays: [
       { kind: 'ribbons', paths: claws, width: [3, 4.5, 0.5], color: colors.shadow },

@@ -1,12 +1,12 @@
+import { buildTiling } from '../../drawing/cells';
 import { createRange, interpolatePoint, type Point, type PointList } from '../../drawing/geometry';
 import { createRidges, drawReliefPart } from '../../drawing/lighting/relief';
-import { createMottling } from '../../drawing/mottling';
 import { createRandom } from '../../drawing/random';
 import { buildRibbon } from '../../drawing/ribbon';
 import { fillPolygons, strokePolylines } from '../../drawing/shapes';
 import { createSampler, getOffsetPoint, sampleClosedSpline, sampleCurve } from '../../drawing/spline';
 import type { Markup } from '../../drawing/svg';
-import { buildTiling, drawTurtleScales } from './scales';
+import { drawTurtleScales } from './scales';
 import type { Flipper, TurtleColors } from './turtleDefinition';
 
 interface FlipperOptions {
@@ -77,7 +77,14 @@ export function drawFlipper(
       forms: [createRidges([bone], [70, 64, 40, 6], 0.45, 8)],
       markings: [
         { kind: 'custom', draw: () => drawTurtleScales(buildTiling(centers), colors) },
-        createMottling({ color: colors.shadow, opacity: 0.3, wavelength: 46, threshold: 0.53, contrast: 4 }),
+        {
+          kind: 'mottling',
+          color: colors.shadow,
+          opacity: 0.3,
+          wavelength: 46,
+          threshold: 0.53,
+          contrast: 4,
+        },
         {
           kind: 'ribbons',
           paths: [flipper.trailingEdge],

@@ -1,3 +1,4 @@
+import { buildTiling, insetCell } from '../../drawing/cells';
 import { clipLayers } from '../../drawing/compositing';
 import {
   closePolygon,
@@ -10,13 +11,12 @@ import {
 import { drawLiddedEye } from '../../drawing/liddedEye';
 import { createDomes, createRidges, drawReliefPart } from '../../drawing/lighting/relief';
 import type { Marking } from '../../drawing/markings';
-import { createMottling } from '../../drawing/mottling';
 import { scatterPoints } from '../../drawing/patterns';
 import { createRandom } from '../../drawing/random';
 import { drawEllipse, fillPolygons, strokePolylines } from '../../drawing/shapes';
 import { createSampler, sampleClosedSpline, sampleCurve } from '../../drawing/spline';
 import type { Markup } from '../../drawing/svg';
-import { buildScale, buildTiling, drawTurtleScales } from './scales';
+import { drawTurtleScales } from './scales';
 import type { TurtleDefinition } from './turtleDefinition';
 
 const SKIN_SCALE = { count: 900, spacing: 8.5 };
@@ -24,7 +24,7 @@ const BEAK_STRIATION_COUNT = 22;
 
 function drawSkin(outline: readonly Point[], { head, colors }: TurtleDefinition): Markup {
   const centers = scatterPoints(outline, SKIN_SCALE.count, SKIN_SCALE.spacing, createRandom(head.outline));
-  const granules = buildTiling(centers).map((cell) => buildScale(cell, 0.9));
+  const granules = buildTiling(centers).map((cell) => insetCell(cell, 0.9));
   const largeScales = head.scales.map(parsePoints);
   const { left, top, bottom } = getBounds(parsePoints(head.skull));
   return [
@@ -94,7 +94,14 @@ export function drawTurtleHead(turtle: TurtleDefinition): Markup {
         { kind: 'custom', draw: () => drawSkin(outline, turtle) },
         createBeak(head.lowerBeak, turtle),
         createBeak(head.upperBeak, turtle),
-        createMottling({ color: colors.shadow, opacity: 0.17, wavelength: 16, threshold: 0.55, contrast: 5 }),
+        {
+          kind: 'mottling',
+          color: colors.shadow,
+          opacity: 0.17,
+          wavelength: 16,
+          threshold: 0.55,
+          contrast: 5,
+        },
       ],
       overlays: [
         {

@@ -1,6 +1,6 @@
 import type { PointList } from '../../drawing/geometry';
 import type { Material } from '../../drawing/lighting/material';
-import type { Mottling } from '../../invertebrates/mottling';
+import type { Mottling } from '../../drawing/mottling';
 import type { TuftStyle } from './tuft';
 
 export interface BristleWormDefinition {

@@ -1,5 +1,6 @@
 import { createRange, getBounds, getPolarPoint } from '../../drawing/geometry';
 import { drawMaterialPart, type Material } from '../../drawing/lighting/material';
+import { drawMottling } from '../../drawing/mottling';
 import { createRandom } from '../../drawing/random';
 import { drawRibbon, drawRibbons } from '../../drawing/ribbon';
 import { buildEllipse, strokePolylines } from '../../drawing/shapes';
@@ -12,7 +13,6 @@ import {
   getNormalDeg,
   type Tube,
 } from '../../drawing/tube';
-import { drawMottling } from '../../invertebrates/mottling';
 import type { Plate } from '../../plate';
 import type { BristleWormDefinition } from './bristleWormDefinition';
 import { drawTuft } from './tuft';

@@ -1,7 +1,7 @@
-import { drawMottling } from '../../invertebrates/mottling';
 import { clipLayers } from '../compositing';
 import { applyEffects } from '../filters';
 import { getBounds, type PointList } from '../geometry';
+import { drawMottling } from '../mottling';
 import { fillPolygons } from '../shapes';
 import { drawSpeckles, drawTubercles } from '../speckles';
 import { sampleClosedSpline } from '../spline';
@@ -15,7 +15,7 @@ export function drawSand(outline: PointList, details: readonly Markup[] = []): M
   const surface = [
     fillPolygons([polygon], { color: SAND_COLOR }),
     clipLayers(polygon, [
-      drawMottling(bounds, { pattern: 'patches', color: '#a8987a', opacity: 0.4, frequency: 0.06 }),
+      drawMottling(bounds, { color: '#a8987a', opacity: 0.4, wavelength: 17 }),
       ...details,
     ]),
   ];

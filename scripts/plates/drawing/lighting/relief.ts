@@ -44,7 +44,10 @@ export function createRidges(
   return { polygons: paths.map((path) => buildRibbon(path, width)), heightScale, blur };
 }
 
-/** Draws `polygon` as a body part that is lit from a height field, so its interior can have volume too. */
+/**
+ * Draws `polygon` as a body part that is lit from a height field, so its interior can have volume too.
+ * The field is too coarse for antennae and spines; `drawMaterialPart` lights those at full resolution.
+ */
 export function drawReliefPart(polygon: readonly Point[], style: ReliefStyle): Markup {
   const { color, heightScale, forms = [], gloss = 0.05, grainOpacity = 0.2, fadeRegion } = style;
   const layers = [

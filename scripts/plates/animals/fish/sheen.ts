@@ -18,13 +18,26 @@ interface GillCover {
 }
 
 /** Lengthwise reflections of the surface, the open water and the seabed, as `depthRange` on the flank. */
-const REFLECTIONS = [
+const SKIN_REFLECTIONS = [
   { depthRange: [0.47, 0.57], color: '#ffffff', opacity: 0.78 },
   { depthRange: [0.6, 0.67], color: '#dcc4d0', opacity: 0.28 },
   { depthRange: [0.68, 0.78], color: '#54758f', opacity: 0.33 },
   { depthRange: [0.82, 0.91], color: '#fffaf0', opacity: 0.7 },
 ] as const;
 
+/** Large scales scatter the same reflections into narrower, tinted stripes. */
+const SCALE_REFLECTIONS = [
+  { depths: [0.29], width: 34, color: '#e2cf8e', opacity: 0.24 },
+  { depths: [0.44], width: 40, color: '#ffffff', opacity: 0.6 },
+  { depths: [0.6], width: 36, color: '#8fb4d2', opacity: 0.32 },
+  { depths: [0.76], width: 36, color: '#fff4f0', opacity: 0.6 },
+] as const;
+/** `offset` is measured from the centre of the cheek. */
+const CHEEK_REFLECTIONS = [
+  { offset: [0, 0], radius: [32, 22], color: '#fffaf0', opacity: 0.6, blur: 9 },
+  { offset: [72, -22], radius: [18, 44], color: '#ffffff', opacity: 0.65, blur: 8 },
+  { offset: [66, -84], radius: [18, 22], color: '#c9ae62', opacity: 0.38, blur: 8 },
+] as const;
 /** The shape of one muscle segment: x offsets as fractions of the body depth, from the top down. */
 const MYOMERE_OFFSETS = [0.05, 0, 0.05, 0.1, 0.02];
 /** Excludes the back, where the segments would resemble the diagnostic stripes of some tunas. */
@@ -80,7 +93,7 @@ export function createMetallicSheen({ operculum, preoperculum }: GillCover, opac
   const { right: startX, top, bottom } = getBounds(parsePoints(operculum));
   const boneWidth = (bottom - top) * 0.1;
   return [
-    ...REFLECTIONS.map((reflection): Marking => ({
+    ...SKIN_REFLECTIONS.map((reflection): Marking => ({
       ...reflection,
       kind: 'band',
       startX: startX - boneWidth * 2,
@@ -97,6 +110,26 @@ export function createMetallicSheen({ operculum, preoperculum }: GillCover, opac
     },
     ...createBoneReflections(operculum, boneWidth, opacity),
     ...createBoneReflections(preoperculum, boneWidth, opacity),
+  ];
+}
+
+/** Returns the reflections of silver scales: tinted stripes on the flank, and highlights around `cheekCenter`. */
+export function createScaleSheen(cheekCenter: Point, opacity = 1): Marking[] {
+  const [x, y] = cheekCenter;
+  return [
+    ...SCALE_REFLECTIONS.map((reflection): Marking => ({
+      ...reflection,
+      kind: 'stripes',
+      startX: x,
+      opacity: reflection.opacity * opacity,
+      blur: 10,
+    })),
+    ...CHEEK_REFLECTIONS.map(({ offset, ...reflection }): Marking => ({
+      ...reflection,
+      kind: 'ellipse',
+      center: [x + offset[0], y + offset[1]],
+      opacity: reflection.opacity * opacity,
+    })),
   ];
 }
 
