@@ -3,6 +3,7 @@ import fc from 'fast-check';
 
 import { getGpsCheckData } from '../../../src/data/zones/zoneQueries';
 import { ZONES } from '../../../src/data/zones/zones';
+import { locateOnCoast } from '../../../src/lib/coast/coastIndex';
 import type { LocationAccess } from '../../../src/lib/geo/locationFix';
 import { evaluateGpsCheck } from '../../../src/lib/zones/evaluateGpsCheck';
 import { POSITIONS } from '../../support/positions';
@@ -165,6 +166,37 @@ describe('closed zones', () => {
         },
       ),
       { seed: 3, numRuns: 2000 },
+    );
+  });
+});
+
+describe('within 1 km of the shore', () => {
+  const ABOVE_TURTLE_RESERVE = { lat: 34.954, lon: 32.315 };
+
+  it.each([
+    ['Cape Greco', { lat: 34.966, lon: 34.071 }, { distanceM: 330, direction: 'se' }],
+    ['Lara', ABOVE_TURTLE_RESERVE, { distanceM: 630, direction: 'nw' }],
+    ['Alamanos', { lat: 34.709, lon: 33.231 }, { distanceM: 320, direction: 's' }],
+  ])('gives the distance from the land above %s to its closed water', (_name, position, expectedPosition) => {
+    expect(checkAt(position)).toMatchObject({ state: 'near_zone', ...expectedPosition });
+  });
+
+  it('is legal above a reserve that is out of season', () => {
+    expect(checkAt(ABOVE_TURTLE_RESERVE, { time: JANUARY_NOON }).state).toBe('legal');
+  });
+
+  it('is legal only if the nearest water is', () => {
+    const { coast } = getGpsCheckData();
+    const offsetDeg = fc.integer({ min: -900, max: 900 }).map((value) => value / 1e5);
+    fc.assert(
+      fc.property(fc.nat(coast.segments.length - 1), offsetDeg, offsetDeg, (segmentIndex, north, east) => {
+        const { start } = coast.segments[segmentIndex];
+        const position = { lat: start.lat + north, lon: start.lon + east };
+        const { inlandM, shorePoint } = locateOnCoast(coast, position)!;
+        fc.pre(inlandM > 0 && checkAt(position).state === 'legal');
+        expect(checkAt(shorePoint).state).toBe('legal');
+      }),
+      { seed: 3, numRuns: 1000 },
     );
   });
 });

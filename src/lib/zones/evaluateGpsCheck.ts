@@ -12,13 +12,15 @@ import { getDayStartMs } from '../time/cyprusTime';
 import { isInSeason, type Season } from '../time/season';
 import { toRelativePosition, type GpsCheck, type UncertaintyCause } from './gpsCheck';
 import { isZoneInForce } from './zone';
-import { findContainingZones, type ZoneIndex } from './zoneIndex';
-import { findZoneWarnings } from './zoneWarnings';
+import { findContainingZones, findZonesWithin, type ZoneIndex } from './zoneIndex';
+import { findZoneWarnings, type ZoneWarnings } from './zoneWarnings';
 
 const MAX_ACCURACY_M = 100;
 const MAX_FIX_AGE_MS = millisecondsInMinute;
 const NEAR_BEACH_DISTANCE_M = 300;
 const INLAND_DISTANCE_M = 1000;
+/** Exceeds `INLAND_DISTANCE_M` plus the widest warning margin of a zone. */
+const SHORE_SEARCH_RADIUS_M = 2000;
 /** A fix this far landward of the bundled coastline can be in the water: its 95th percentile error is 36 m. */
 const COASTLINE_ERROR_M = 50;
 
@@ -67,6 +69,25 @@ function findNextOpeningMs(position: Coordinates, nowMs: number, rules: RulePara
   return computeLegalHours(position, getDayStartMs(nowMs, 1), rules).opensAtMs;
 }
 
+/** The warnings at the fix, or else at its nearest water. Distances to a closed zone are from the fix. */
+function findFixWarnings(
+  zones: ZoneIndex,
+  fix: LocationFix,
+  waterPosition: Coordinates,
+  nowMs: number,
+): ZoneWarnings {
+  const accuracyM = fix.accuracyM ?? MAX_ACCURACY_M;
+  const warnings = findZoneWarnings(zones, fix, nowMs, accuracyM);
+  if (warnings.closed || waterPosition === fix) return warnings;
+
+  const { closed, caution } = findZoneWarnings(zones, waterPosition, nowMs, accuracyM);
+  return {
+    closed:
+      closed && findZonesWithin(zones, fix, SHORE_SEARCH_RADIUS_M).find(({ zone }) => zone === closed.zone),
+    caution: warnings.caution ?? caution,
+  };
+}
+
 function evaluateReliableFix(
   data: GpsCheckData,
   fix: LocationFix,
@@ -83,7 +104,9 @@ function evaluateReliableFix(
     return { state: 'outside_hours', opensAtMs, isAshore: location.inlandM > COASTLINE_ERROR_M };
   }
 
-  const warnings = findZoneWarnings(data.zones, fix, nowMs, fix.accuracyM ?? MAX_ACCURACY_M);
+  // Divers read the check where they park, so a fix ashore is green only if the nearest water is.
+  const waterPosition = snapToWater(fix, location, INLAND_DISTANCE_M);
+  const warnings = findFixWarnings(data.zones, fix, waterPosition, nowMs);
   if (warnings.closed) {
     const { zone, distanceM, bearingDeg } = warnings.closed;
     return { state: 'near_zone', zone, ...toRelativePosition(distanceM, bearingDeg) };
@@ -96,7 +119,9 @@ function evaluateReliableFix(
 
   if (!isCoastCovered(data, location)) return { state: 'no_zone_data' };
 
-  const beach = data.beaches.findWithin(fix, NEAR_BEACH_DISTANCE_M).at(0);
+  const beach =
+    data.beaches.findWithin(fix, NEAR_BEACH_DISTANCE_M).at(0) ??
+    data.beaches.findWithin(waterPosition, NEAR_BEACH_DISTANCE_M).at(0);
   if (beach && isInSeason(data.bathingSeason, nowMs)) {
     return {
       state: 'near_beach',
