@@ -90,6 +90,31 @@ describe('settings', () => {
     expect(screen.getByText('Inside marine protected area')).toBeOnTheScreen();
   });
 
+  it.each(['undetermined', 'denied', 'services_off', 'approximate'] as const)(
+    'says that alerts do not work while they are on and location access is %s',
+    async (locationAccess) => {
+      await openSettings(createFakeServices({ isConnected: false, locationAccess }));
+      expect(screen.getByText('No alerts without precise location')).toBeOnTheScreen();
+
+      await toggleAlerts();
+
+      expect(screen.queryByText('No alerts without precise location')).toBeNull();
+    },
+  );
+
+  it('prompts for location when alerts are switched on, and not when they are switched off', async () => {
+    const { location } = await openSettings(
+      createFakeServices({ isConnected: false, locationAccess: 'undetermined' }),
+    );
+    await toggleAlerts();
+    expect(location.promptCount).toBe(0);
+
+    await toggleAlerts();
+
+    expect(location.promptCount).toBe(1);
+    expect(screen.queryByText('No alerts without precise location')).toBeNull();
+  });
+
   it('applies a change that cannot be stored and reports the failure', async () => {
     const { storage } = await openSettings();
     storage.shouldFailWrite = () => true;

@@ -18,6 +18,7 @@ export const settings = {
   alerts: {
     label: 'GPS alerts',
     hint: 'Warn on every screen when you are in a closed zone or outside legal hours. The map and a trip always check.',
+    noLocation: 'No alerts without precise location',
   },
   permissions: { label: 'Phone permissions', hint: 'Location and notifications' },
 };
