@@ -1,26 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  createFakeServices,
-  type FakeServices,
-  type FakeServicesOptions,
-} from '../../dev/fakes/createFakeServices';
-import { formatClockTime } from '../../src/lib/time/cyprusTime';
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { POSITIONS } from '../support/positions';
 import { advanceTime, applyChange, openTab, pressButton, renderApp, restartApp } from '../support/renderApp';
 import { openSpot, resumeAt } from '../support/todayScreen';
+import { listReminders, renderPlanner } from '../support/tripScreen';
 
 const TRIP_BAR_NAME = /^On a trip · Pissouri Bay/;
 const AUTOMATIC_END_MS = Date.parse('2027-07-10T21:04+03:00');
-
-async function renderPlanner(options: FakeServicesOptions = {}) {
-  const services = await renderApp(createFakeServices({ isConnected: false, ...options }), {
-    alertsEnabled: false,
-  });
-  await openSpot('Pissouri Bay');
-  await pressButton('Start trip');
-  return services;
-}
 
 /** Starts a trip at 09:00, due back at 12:00, and returns to Today. */
 async function renderRunningTrip() {
@@ -29,10 +16,6 @@ async function renderRunningTrip() {
   await pressButton('Back');
   await pressButton('Back');
   return services;
-}
-
-function listReminders({ notifier }: FakeServices) {
-  return notifier.getPending().map(({ atMs, title }) => `${formatClockTime(atMs)} ${title}`);
 }
 
 function queryTripBar() {
@@ -79,7 +62,7 @@ describe('planning a trip', () => {
     }
 
     await pressButton('Start trip');
-    expect(services.notifier.getPending()).toHaveLength(62);
+    expect(services.notifier.getPending()).toHaveLength(63);
     await pressButton('End trip');
     expect(services.notifier.getPending()).toHaveLength(60);
   });

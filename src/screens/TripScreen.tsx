@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { RunningTrip } from '../features/trip/RunningTrip';
 import { TripPlanner } from '../features/trip/TripPlanner';
+import { useLoadDocument } from '../hooks/useLoadDocument';
 import { useSpots } from '../hooks/useSpots';
 import { useStores } from '../hooks/useStores';
 import { useI18n } from '../i18n/I18nContext';
@@ -11,13 +12,16 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 import type { ScreenProps } from './ScreenProps';
 
-function TripContent({ spotId }: { spotId: string }): ReactElement {
+function TripContent({ spotId }: { spotId: string }): ReactElement | null {
   const { t } = useI18n();
-  const trip = useStore(useStores().trip, (state) => state.trip);
+  const stores = useStores();
+  const trip = useStore(stores.trip, (state) => state.trip);
   const spot = useSpots().find(({ id }) => id === spotId);
+  const isSharedPlanLoaded = useStore(stores.sharedPlan, (state) => state.isLoaded);
+  useLoadDocument(stores.sharedPlan);
 
   if (trip) return <RunningTrip trip={trip} isForOtherSpot={trip.spotId !== spotId} />;
-  if (spot) return <TripPlanner spot={spot} />;
+  if (spot) return isSharedPlanLoaded ? <TripPlanner spot={spot} /> : null;
   return (
     <EmptyState
       icon="map-marker-off-outline"

@@ -3,15 +3,10 @@ import type { ReactElement } from 'react';
 
 import { useI18n } from '../../i18n/I18nContext';
 import type { Trip } from '../../lib/trip/trip';
-import {
-  clampDueBackMs,
-  DUE_BACK_STEP_MIN,
-  DUE_BACK_STEP_MS,
-  type TripWindow,
-} from '../../lib/trip/tripWindow';
+import { clampDueBackMs, type TripWindow } from '../../lib/trip/tripWindow';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
-import { IconButton } from '../../ui/IconButton';
+import { DueBackStepper } from './DueBackStepper';
 import { TripHero } from './TripHero';
 
 const PRESET_DURATIONS_H = [2, 3, 4, 6];
@@ -34,29 +29,12 @@ export function DueBackPicker({ trip, tripWindow, onChange }: DueBackPickerProps
     timeMs: clampDueBackMs(tripWindow, tripWindow.startsAtMs + hours * millisecondsInHour),
   })).filter(({ timeMs }) => timeMs < sunsetPreset.timeMs);
 
-  const stepButtons = (
-    <>
-      <IconButton
-        icon="minus"
-        label={t('trip.earlier', { minutes: DUE_BACK_STEP_MIN })}
-        disabled={dueBackAtMs <= tripWindow.earliestDueBackAtMs}
-        onPress={() => onChange(dueBackAtMs - DUE_BACK_STEP_MS)}
-      />
-      <IconButton
-        icon="plus"
-        label={t('trip.later', { minutes: DUE_BACK_STEP_MIN })}
-        disabled={dueBackAtMs >= tripWindow.latestDueBackAtMs}
-        onPress={() => onChange(dueBackAtMs + DUE_BACK_STEP_MS)}
-      />
-    </>
-  );
-
   return (
     <>
       <TripHero
         trip={trip}
         timeLabel={t(tripWindow.isTomorrow ? 'trip.dueBackTomorrow' : 'trip.dueBack')}
-        accessory={stepButtons}
+        accessory={<DueBackStepper dueBackAtMs={dueBackAtMs} range={tripWindow} onChange={onChange} />}
       />
       <ChipRow>
         {[...durationPresets, sunsetPreset].map(({ label, timeMs }) => (

@@ -4,11 +4,16 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useI18n } from '../../i18n/I18nContext';
 import { isTripOverdue, type Trip } from '../../lib/trip/trip';
+import { computeDueBackRange } from '../../lib/trip/tripWindow';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { ScreenScroll } from '../../ui/ScreenScroll';
+import { SpotZoneNotice } from '../zones/SpotZoneNotice';
 import { DivePlanCard } from './DivePlanCard';
+import { DueBackStepper } from './DueBackStepper';
+import { OutdatedPlanNotice } from './OutdatedPlanNotice';
+import { TripHazardNotice } from './TripHazardNotice';
 import { TripHero } from './TripHero';
 import { TripProblemNotices } from './TripProblemNotices';
 import { TripSafeguards } from './TripSafeguards';
@@ -24,9 +29,10 @@ interface RunningTripProps {
 export function RunningTrip({ trip, isForOtherSpot }: RunningTripProps): ReactElement {
   const { t } = useI18n();
   const navigation = useAppNavigation();
-  const { endTrip } = useTripActions();
+  const { changeDueBack, endTrip } = useTripActions();
   const problems = useTripProblems();
-  const isOverdue = isTripOverdue(trip, useNowMs());
+  const nowMs = useNowMs();
+  const range = computeDueBackRange(nowMs, trip.closesAtMs);
 
   function handleEndPress(): void {
     void endTrip();
@@ -36,7 +42,16 @@ export function RunningTrip({ trip, isForOtherSpot }: RunningTripProps): ReactEl
   return (
     <ScreenScroll>
       {isForOtherSpot && <Notice title={t('trip.otherSpot.title')} body={t('trip.otherSpot.body')} />}
-      {isOverdue && (
+      <TripHero
+        trip={trip}
+        timeLabel={t('trip.dueBack')}
+        accessory={<DueBackStepper dueBackAtMs={trip.dueBackAtMs} range={range} onChange={changeDueBack} />}
+        badge={<Badge tone="accent" icon="diving-snorkel" label={t('trip.running')} />}
+      />
+      {/* Not in the footer, where a double tap on "Start trip" would land. */}
+      <Button icon="flag-checkered" label={t('trip.end')} onPress={handleEndPress} />
+      {/* Notices that depend on the time stay below "End trip", or it could move under a repeated tap on the stepper. */}
+      {isTripOverdue(trip, nowMs) && (
         <Notice
           tone="fair"
           icon="clock-alert-outline"
@@ -44,13 +59,9 @@ export function RunningTrip({ trip, isForOtherSpot }: RunningTripProps): ReactEl
           body={t('trip.notifications.dueBackBody')}
         />
       )}
-      <TripHero
-        trip={trip}
-        timeLabel={t('trip.dueBack')}
-        accessory={<Badge tone="accent" icon="diving-snorkel" label={t('trip.running')} />}
-      />
-      {/* Not in the footer, where a double tap on "Start trip" would land. */}
-      <Button icon="flag-checkered" label={t('trip.end')} onPress={handleEndPress} />
+      <TripHazardNotice trip={trip} startMs={nowMs} />
+      <OutdatedPlanNotice trip={trip} />
+      <SpotZoneNotice spot={trip.position} timeMs={nowMs} />
       <TripProblemNotices />
       <DivePlanCard trip={trip} />
       <TripSafeguards trip={trip} problems={problems} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RULE_PARAMS } from '../../data/ruleParams';
+import { getSpotRestriction } from '../../data/zones/zoneQueries';
 import { useI18n } from '../../i18n/I18nContext';
 import { computeLegalHours } from '../../lib/rules/legalHours';
 import { formatClockTime } from '../../lib/time/cyprusTime';
@@ -10,31 +11,33 @@ import { usePalette } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { HeroSurface } from '../../ui/HeroSurface';
+import { describeLegalHours } from '../conditions/describeLegalHours';
 
 interface TripHeroProps {
   trip: Trip;
   timeLabel: string;
   /** Shown beside the time. */
   accessory: ReactElement;
+  /** Shown above the spot's name. */
+  badge?: ReactElement;
 }
 
-export function TripHero({ trip, timeLabel, accessory }: TripHeroProps): ReactElement {
-  const { t, nameLanguage } = useI18n();
+export function TripHero({ trip, timeLabel, accessory, badge }: TripHeroProps): ReactElement {
+  const localizer = useI18n();
   const { onHero, onHeroMuted } = usePalette();
-  const { opensAtMs } = computeLegalHours(trip.position, trip.closesAtMs, RULE_PARAMS);
+  const legalHours = computeLegalHours(trip.position, trip.closesAtMs, RULE_PARAMS);
+  const restriction = getSpotRestriction(trip.position, trip.closesAtMs);
   const dueBackTime = formatClockTime(trip.dueBackAtMs);
 
   return (
     <HeroSurface style={styles.hero}>
       <View>
+        {badge && <View style={styles.badge}>{badge}</View>}
         <AppText variant="heading" color={onHero}>
-          {trip.spotName[nameLanguage]}
+          {trip.spotName[localizer.nameLanguage]}
         </AppText>
         <AppText variant="caption" color={onHeroMuted}>
-          {t('trip.legalHours', {
-            opens: formatClockTime(opensAtMs),
-            closes: formatClockTime(trip.closesAtMs),
-          })}
+          {describeLegalHours(localizer, legalHours, restriction)}
         </AppText>
       </View>
       <View style={styles.timeRow}>
@@ -54,6 +57,7 @@ export function TripHero({ trip, timeLabel, accessory }: TripHeroProps): ReactEl
 
 const styles = StyleSheet.create({
   hero: { gap: SPACING.lg, padding: SPACING.lg },
+  badge: { flexDirection: 'row', marginBottom: SPACING.sm },
   timeRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,9 +4,10 @@ import { useStores } from '../../hooks/useStores';
 import { useI18n } from '../../i18n/I18nContext';
 import type { Trip } from '../../lib/trip/trip';
 
-/** Neither action rejects: a failure is shown as a toast. */
+/** No action rejects: a failure is shown as a toast. */
 interface TripActions {
   startTrip(trip: Trip): Promise<void>;
+  changeDueBack(dueBackAtMs: number): Promise<void>;
   endTrip(): Promise<void>;
 }
 
@@ -26,10 +27,12 @@ export function useTripActions(): TripActions {
         .startTrip(trip)
         .then(() => haptics.play('success'), reportFailure);
     },
+    changeDueBack: (dueBackAtMs) => stores.trip.getState().changeDueBack(dueBackAtMs).catch(reportFailure),
     endTrip: () =>
       stores.trip
         .getState()
         .endTrip()
+        .then(() => stores.sharedPlan.getState().update(() => null))
         .then(() => showToast({ kind: 'success', message: t('trip.ended') }), reportFailure),
   };
 }

@@ -13,7 +13,6 @@ export const trip = {
   later: '%{minutes} minutes later',
   hours: '%{hours} h',
   untilSunset: 'Sunset',
-  legalHours: 'Legal hours %{opens}–%{closes}',
   open: 'Opens the trip',
   closedForToday: {
     title: 'Legal hours are over for today',
@@ -31,6 +30,16 @@ export const trip = {
     when: "I'll be in touch by %{time}, Cyprus time.",
     whomToCall:
       "If you can't reach me then, call %{emergency} or the rescue coordination centre on %{rescue}, and give them this position.",
+  },
+  sharedPlan: {
+    otherTime: 'The plan you shared says %{time}',
+    otherSpot: 'The plan you shared is for another spot',
+    hint: 'Your contact will go by it when calling for help.',
+    shareAgain: 'Share the new plan',
+  },
+  hazards: {
+    title: 'Hazards during this trip',
+    unknownHint: "There's no complete forecast for these hours. Check the sea yourself.",
   },
   safeguards: {
     title: 'During the trip',
@@ -60,6 +69,8 @@ export const trip = {
     closingTitle: 'Legal hours end at %{time}',
     closingBody: '%{minutes} minutes left for spearfishing.',
     dueBackBody: "Tell your contact ashore that you're safe.",
+    gpsLostTitle: "Zone warnings aren't working",
+    gpsLostBody: 'No reliable GPS position for a few minutes. Open the map and check where you are.',
     endedTitle: 'Your trip has ended',
     endedBody: "The GPS check is off. If you shared your plan, say that you're back.",
   },

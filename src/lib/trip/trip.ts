@@ -1,6 +1,6 @@
 import { millisecondsInHour, millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 
-import type { Coordinates } from '../geo/coordinates';
+import type { Spot } from '../spots/spot';
 import type { LocalizedText } from '../text/localizedText';
 
 export const CLOSING_REMINDER_LEAD_MIN = 30;
@@ -13,7 +13,7 @@ const MIN_SCHEDULING_LEAD_MS = 2 * millisecondsInSecond;
 export interface Trip {
   spotId: string;
   spotName: LocalizedText;
-  position: Coordinates;
+  position: Pick<Spot, 'lat' | 'lon' | 'isOwn'>;
   dueBackAtMs: number;
   /** The end of legal hours at the spot. */
   closesAtMs: number;

@@ -11,6 +11,11 @@ export function isGpsAlert(check: GpsCheck): check is GpsAlert {
   return check.state === 'inside_zone' || (check.state === 'outside_hours' && !check.isAshore);
 }
 
+/** False when the check could not compare the position with the zones. A fix outside Cyprus may be spoofed. */
+export function hasReliablePosition({ state }: GpsCheck): boolean {
+  return state !== 'no_access' && state !== 'no_fix' && state !== 'uncertain' && state !== 'outside_waters';
+}
+
 /**
  * Identifies the alert that is active after `check`; a new alert starts when the key changes.
  * Losing the fix, as on every dive, does not end an alert.

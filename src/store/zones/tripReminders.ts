@@ -7,6 +7,7 @@ import {
   type TripReminder,
 } from '../../lib/trip/trip';
 import type { Notifier } from '../../services/Notifier';
+import { cancelNotifications } from './cancelNotifications';
 
 function describeReminder({ kind }: TripReminder, trip: Trip, t: Translate): { title: string; body: string } {
   return kind === 'due_back'
@@ -17,19 +18,13 @@ function describeReminder({ kind }: TripReminder, trip: Trip, t: Translate): { t
       };
 }
 
-/** Finds the reminders by their channel, so it also cancels those scheduled before the app was killed. */
-export async function cancelTripReminders(notifier: Notifier): Promise<void> {
-  const reminders = (await notifier.listPending()).filter(({ channel }) => channel === 'trip');
-  await Promise.all(reminders.map(({ id }) => notifier.cancel(id)));
-}
-
 export async function replaceTripReminders(
   notifier: Notifier,
   trip: Trip,
   nowMs: number,
   t: Translate,
 ): Promise<void> {
-  await cancelTripReminders(notifier);
+  await cancelNotifications(notifier, 'trip');
   for (const reminder of listTripReminders(trip, nowMs)) {
     const { title, body } = describeReminder(reminder, trip, t);
     await notifier.schedule(reminder.atMs, title, { channel: 'trip', body });

@@ -11,7 +11,8 @@ import type { ReadFailure } from '../../storage/storedValue';
 import { TRIP_DOCUMENT } from '../../storage/tripDocument';
 import type { CoreStores } from '../coreStores';
 import { createBackgroundGpsCheck } from './backgroundGpsCheck';
-import { cancelTripReminders, replaceTripReminders } from './tripReminders';
+import { cancelNotifications } from './cancelNotifications';
+import { replaceTripReminders } from './tripReminders';
 
 export interface TripState {
   trip: Trip | null;
@@ -23,6 +24,8 @@ export interface TripState {
   load(): Promise<void>;
   /** Rejects, and starts nothing, if the trip cannot be stored. */
   startTrip(trip: Trip): Promise<void>;
+  /** Moves the reminder too. Rejects, and changes nothing, if the trip cannot be stored. */
+  changeDueBack(dueBackAtMs: number): Promise<void>;
   /** Stops location and reminders even when it rejects because the write failed. */
   endTrip(): Promise<void>;
   /** Asks for notification permission and replaces the reminders. Never rejects. */
@@ -46,7 +49,7 @@ export function createTripStore(
 
   return createStore<TripState>((set, get) => {
     async function releaseDeviceResources(): Promise<void> {
-      await Promise.allSettled([backgroundCheck.stop(), cancelTripReminders(notifier)]);
+      await Promise.allSettled([backgroundCheck.stop(), cancelNotifications(notifier, 'trip')]);
     }
 
     async function clearTrip(): Promise<void> {
@@ -111,6 +114,13 @@ export function createTripStore(
         await mutex.runExclusive(async () => set({ trip: await repository.update(() => trip) }));
         await get().synchronizeTrip();
         await get().scheduleReminders();
+      },
+      async changeDueBack(dueBackAtMs) {
+        await mutex.runExclusive(async () => {
+          const { trip } = get();
+          if (trip) set({ trip: await repository.update(() => ({ ...trip, dueBackAtMs })) });
+        });
+        if (get().reminderStatus !== 'denied') await get().scheduleReminders();
       },
       endTrip: () => mutex.runExclusive(clearTrip),
       async scheduleReminders() {
