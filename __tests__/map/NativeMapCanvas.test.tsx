@@ -71,7 +71,7 @@ describe('NativeMapCanvas', () => {
 
   it('names the source and the position of each layer', () => {
     renderCanvas();
-    expect(screen.getByTestId('wave-band').props).toMatchObject({ source: 'waves', beforeId: 'land' });
+    expect(screen.getByTestId('wave-band-2').props).toMatchObject({ source: 'waves', beforeId: 'land' });
   });
 
   it('holds a camera move until the style has loaded', () => {

@@ -9,22 +9,29 @@ import { MAP_FONTS, removeUnbundledCharacters } from '../../src/lib/map/glyphs';
 import { DEFAULT_SETTINGS } from '../../src/lib/settings/settings';
 import { buildMapStyle } from '../../src/map/buildMapStyle';
 import type { MapOverlay } from '../../src/map/MapCanvasProps';
-import { buildPinData, buildPinLayers } from '../../src/map/overlays/pinOverlay';
+import { buildPinData, buildPinLayer } from '../../src/map/overlays/pinOverlay';
 import { buildPositionOverlay } from '../../src/map/overlays/positionOverlay';
 import { removeText } from '../../src/map/overlays/removeText';
 import { buildSelectionOverlay } from '../../src/map/overlays/selectionOverlay';
 import { buildSpotNameOverlay } from '../../src/map/overlays/spotNameOverlay';
 import { buildWaveOverlay } from '../../src/map/overlays/waveOverlay';
+import { buildWindLayers } from '../../src/map/overlays/windLayers';
 import { buildZoneOverlay } from '../../src/map/overlays/zoneOverlay';
 import type { MapAssetUrls } from '../../src/services/MapAssets';
 import { MAP_PALETTES } from '../../src/theme/mapPalettes';
+import { evaluateProperty } from '../support/evaluateLayer';
 import { buildPinFixture, JULY_MORNING_MS } from '../support/mapFixtures';
 import { openPack, readTileText } from '../support/readPack';
 
 const localizer = createLocalizer(DEFAULT_SETTINGS, 'el');
 const { urls: WORKING_URLS } = createFakeMapAssets();
 const PINS = [buildPinFixture(), buildPinFixture({ score: null }, { spot: SPOTS[1] })];
-const PIN_DATA = buildPinData(PINS, { selectedSpotId: undefined, ...localizer });
+const PIN_DATA = buildPinData(PINS, 'kmh');
+
+function buildPinLayers(palette = MAP_PALETTES.light) {
+  const windLayers = buildWindLayers('pins', { spots: SPOTS, palette, windUnit: 'kmh', isVisible: true });
+  return [...windLayers, buildPinLayer()];
+}
 
 /** The style and every overlay as one document. */
 function buildCompleteStyle(urls: MapAssetUrls = WORKING_URLS, palette = MAP_PALETTES.light) {
@@ -35,7 +42,7 @@ function buildCompleteStyle(urls: MapAssetUrls = WORKING_URLS, palette = MAP_PAL
     buildSpotNameOverlay(SPOTS, palette, 'el'),
     buildPositionOverlay({ lat: 35, lon: 34, accuracyM: 10, timeMs: JULY_MORNING_MS }, palette.position),
     buildSelectionOverlay(null, SPOTS, palette),
-    { id: 'pins', data: PIN_DATA, layers: buildPinLayers(palette, true) },
+    { id: 'pins', data: PIN_DATA, layers: buildPinLayers(palette) },
   ];
   for (const { id, data, layers } of style.glyphs ? overlays : overlays.map(removeText)) {
     style.sources[id] = { type: 'geojson', data };
@@ -91,9 +98,12 @@ describe('the style and the bundled files', () => {
   });
 
   it('bundles the glyph range of every label', () => {
+    const textLayers = buildPinLayers().filter(({ layout }) => layout?.['text-field']);
     const labels: string[] = [
       ...[...PLACES, ...SPOTS].flatMap(({ name }) => [name.en, name.el]),
-      ...PIN_DATA.features.flatMap(({ properties }) => [properties?.score, properties?.speed]),
+      ...PIN_DATA.features.flatMap(({ properties }) =>
+        textLayers.map((layer) => String(evaluateProperty(layer, 'text-field', properties))),
+      ),
       localizer.formatDepth(200),
     ];
     expect(labels.map(removeUnbundledCharacters)).toEqual(labels);

@@ -1,40 +1,24 @@
-import {
-  createPropertyExpression,
-  latest,
-  type StylePropertySpecification,
-} from '@maplibre/maplibre-gl-style-spec';
-import type { LayerSpecification } from '@maplibre/maplibre-react-native';
-import type { GeoJsonProperties } from 'geojson';
-
 import { SPOTS } from '../../src/data/spots';
+import { WAVE_BAND } from '../../src/data/waveBand';
 import { findZone, ZONES } from '../../src/data/zones/zones';
 import type { SpotPin } from '../../src/lib/map/spotPin';
-import { buildPinData, buildPinLayers } from '../../src/map/overlays/pinOverlay';
+import type { WindUnit } from '../../src/lib/settings/settings';
+import { buildPinData, buildPinLayer } from '../../src/map/overlays/pinOverlay';
 import { buildPositionOverlay } from '../../src/map/overlays/positionOverlay';
 import { buildWaveOverlay } from '../../src/map/overlays/waveOverlay';
+import { buildWindLayers } from '../../src/map/overlays/windLayers';
 import { buildZoneOverlay } from '../../src/map/overlays/zoneOverlay';
 import { MAP_PALETTES } from '../../src/theme/mapPalettes';
+import { evaluateProperty, matchesFilter } from '../support/evaluateLayer';
 import { buildPinFixture, JULY_MORNING_MS } from '../support/mapFixtures';
 
-/** Evaluates a layer's property for a feature, as a map engine does. */
-function evaluateProperty(layer: LayerSpecification, name: string, properties: GeoJsonProperties, zoom = 12) {
-  const values: Record<string, unknown> = { ...layer.layout, ...layer.paint };
-  const specifications: Record<string, unknown> = {
-    ...latest.layout_symbol,
-    ...latest.paint_fill,
-    ...latest.paint_circle,
-  };
-  const expression = createPropertyExpression(
-    values[name],
-    name,
-    specifications[name] as StylePropertySpecification,
-  );
-  if (expression.result === 'error') throw new Error(`Invalid expression: layerId=${layer.id}, name=${name}`);
-  return expression.value.evaluate({ zoom }, { type: 'Point', properties: properties ?? {} });
+function getPinProperties(pin: SpotPin, windUnit: WindUnit = 'kmh') {
+  return buildPinData([pin], windUnit).features[0].properties;
 }
 
-function getPinProperties(pin: SpotPin, selectedSpotId?: string) {
-  return buildPinData([pin], { selectedSpotId, formatWindSpeed: String }).features[0].properties;
+function findWindLayer(layerId: string, { spot }: SpotPin, windUnit: WindUnit = 'kmh') {
+  const options = { spots: [spot], palette: MAP_PALETTES.light, windUnit, isVisible: true };
+  return buildWindLayers('pins', options).find(({ id }) => id === layerId)!;
 }
 
 describe('pins', () => {
@@ -48,38 +32,68 @@ describe('pins', () => {
     ['an hour outside legal hours', buildPinFixture({}, { isLegalHour: false }), 'night', '85'],
     ['a spot in a closed zone', buildPinFixture({}, { zone: findZone('kavo-gkreko') }), 'closed', '85'],
   ])('shows %s', (_, pin, icon, score) => {
-    expect(getPinProperties(pin)).toMatchObject({ icon, score });
+    expect(String(evaluateProperty(buildPinLayer(), 'icon-image', getPinProperties(pin)))).toBe(icon);
+    expect(String(evaluateProperty(buildPinLayer(), 'text-field', getPinProperties(pin)))).toBe(score);
+  });
+
+  it.each([
+    [85, 'rgba(255,255,255,1)'],
+    [69, 'rgba(16,42,67,1)'],
+  ])('writes a score of %d in %s', (score, expectedColor) => {
+    const properties = getPinProperties(buildPinFixture({ score }));
+    expect(String(evaluateProperty(buildPinLayer(), 'text-color', properties))).toBe(expectedColor);
   });
 
   it('ranks the selected spot first, then by score, then spots without one', () => {
-    const ranks = [
-      getPinProperties(buildPinFixture({ score: 5 }), SPOTS[0].id),
-      ...[100, 0, null].map((score) => getPinProperties(buildPinFixture({ score }))),
-    ].map((properties) => properties?.rank);
-    expect(ranks).toEqual([0, 1, 101, 102]);
+    const sortKeys = [
+      buildPinFixture({ score: null }, { spot: SPOTS[1] }),
+      ...[100, 0, null].map((score) => buildPinFixture({ score })),
+    ].map((pin) => evaluateProperty(buildPinLayer(SPOTS[1].id), 'symbol-sort-key', getPinProperties(pin)));
+    expect(sortKeys).toEqual([1, 900, 1000, 1001]);
   });
 });
 
-describe.each(buildPinLayers(MAP_PALETTES.light, true).filter(({ id }) => id.startsWith('wind')))(
-  '$id',
-  (layer) => {
-    it.each([
-      [0, 180],
-      [270, 90],
-      [135, 315],
-    ])('points a wind from %d° downwind, to %d°', (windDirDeg, expectedRotationDeg) => {
-      const properties = getPinProperties(buildPinFixture({ windDirDeg }));
-      expect(evaluateProperty(layer, 'icon-rotate', properties)).toBe(expectedRotationDeg);
-    });
+describe.each(['wind-overview', 'wind-detail'])('%s', (layerId) => {
+  it.each([
+    [0, 180],
+    [270, 90],
+    [135, 315],
+  ])('points a wind from %d° downwind, to %d°', (windDirDeg, expectedRotationDeg) => {
+    const pin = buildPinFixture({ windDirDeg });
+    expect(evaluateProperty(findWindLayer(layerId, pin), 'icon-rotate', getPinProperties(pin))).toBe(
+      expectedRotationDeg,
+    );
+  });
 
-    it('puts an arrow that points east on its right side for a coast that faces south', () => {
-      const pin = buildPinFixture({ windDirDeg: 270 }, { spot: { ...SPOTS[0], coastBearingDeg: 180 } });
-      const [x, y] = evaluateProperty(layer, 'icon-offset', getPinProperties(pin));
-      expect(x).toBeGreaterThan(0);
-      expect(y).toBeCloseTo(0);
-    });
-  },
-);
+  it.each([
+    [270, 180],
+    [90, 0],
+  ])('offsets a wind from %d° to its right on a coast that faces %d°', (windDirDeg, coastBearingDeg) => {
+    const pin = buildPinFixture({ windDirDeg }, { spot: { ...SPOTS[0], coastBearingDeg } });
+    const [x, y] = evaluateProperty(findWindLayer(layerId, pin), 'icon-offset', getPinProperties(pin));
+    expect(x).toBeGreaterThan(0);
+    expect(y).toBeCloseTo(0);
+  });
+
+  it.each([
+    [{ windDirDeg: 180, windSpeedKmh: 0 }, true],
+    [{ windDirDeg: null }, false],
+    [{ windSpeedKmh: null }, false],
+  ])('with %j, draws an arrow: %s', (hour, isDrawn) => {
+    const pin = buildPinFixture(hour);
+    expect(matchesFilter(findWindLayer(layerId, pin), getPinProperties(pin))).toBe(isDrawn);
+  });
+});
+
+it.each<[WindUnit, string]>([
+  ['kmh', '24\u00a0km/h'],
+  ['knots', '13\u00a0kn'],
+  ['beaufort', '4\u00a0Bft'],
+])('labels a wind arrow in %s', (windUnit, expectedLabel) => {
+  const pin = buildPinFixture({ windSpeedKmh: 23.6 });
+  const layer = findWindLayer('wind-detail', pin, windUnit);
+  expect(String(evaluateProperty(layer, 'text-field', getPinProperties(pin, windUnit)))).toBe(expectedLabel);
+});
 
 describe('wave band', () => {
   it.each([
@@ -88,8 +102,13 @@ describe('wave band', () => {
     [4, 'rgba(82,10,117,1)'],
     [null, 'rgba(138,148,158,1)'],
   ])('colours a wave height of %s m %s', (waveHeightM, expectedColor) => {
-    const [layer] = buildWaveOverlay([buildPinFixture({ waveHeightM })], true).layers;
-    expect(String(evaluateProperty(layer, 'fill-color', { spotId: SPOTS[0].id }))).toBe(expectedColor);
+    const { data, layers } = buildWaveOverlay([buildPinFixture({ waveHeightM }, { spot: SPOTS[7] })], true);
+    const { geometry } = WAVE_BAND.features.find(({ properties }) => properties.spotId === SPOTS[7].id)!;
+    const { properties } = data.features.find((cell) => cell.geometry === geometry)!;
+    const colors = layers
+      .filter((layer) => matchesFilter(layer, properties))
+      .map((layer) => String(evaluateProperty(layer, 'fill-color', properties)));
+    expect(colors).toEqual([expectedColor]);
   });
 });
 

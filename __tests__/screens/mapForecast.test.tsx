@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { getCanvasProps, getOverlay, getPinProperties, pressMap } from '../support/mapCanvas';
+import { getCanvasProps, getOverlay, getPinAppearance, pressMap } from '../support/mapCanvas';
 import { advanceTime, openTab, pressButton, renderApp, restartApp } from '../support/renderApp';
 
 const CYCLOPS_CAVE_ID = 'fam-05';
@@ -40,24 +40,31 @@ describe('the forecast on the map', () => {
       wind_speed_10m: 0,
     };
     await openMapWithForecast(services);
-    expect(getPinProperties(CYCLOPS_CAVE_ID)).toMatchObject({ icon: 'good', score: '96' });
+    expect(getPinAppearance(CYCLOPS_CAVE_ID)).toMatchObject({ icon: 'good', score: '96' });
 
     await pressButton('One hour later');
 
-    expect(getPinProperties(CYCLOPS_CAVE_ID)).toMatchObject({ icon: 'fair', score: '54' });
+    expect(getPinAppearance(CYCLOPS_CAVE_ID)).toMatchObject({ icon: 'fair', score: '54' });
   });
 
-  it('changes neither the style nor any geometry but the pins on a slider step', async () => {
+  it("changes only the pins' data and the wave band's filters on a slider step", async () => {
     await openMapWithForecast();
     await pressButton('Waves');
     const before = getCanvasProps();
+    const listLayerStyles = ({ overlays }: typeof before) =>
+      overlays.flatMap(({ layers }) => layers.map(({ layout, paint }) => ({ layout, paint })));
 
     moveSlider(5);
 
     const after = getCanvasProps();
-    const changedOverlays = after.overlays.filter(({ data }, index) => data !== before.overlays[index].data);
+    const listChangedIds = (field: 'data' | 'layers') =>
+      after.overlays
+        .filter((overlay, index) => overlay[field] !== before.overlays[index][field])
+        .map(({ id }) => id);
     expect(after.mapStyle).toBe(before.mapStyle);
-    expect(changedOverlays.map(({ id }) => id)).toEqual(['pins']);
+    expect(listChangedIds('data')).toEqual(['pins']);
+    expect(listChangedIds('layers')).toEqual(['waves']);
+    expect(listLayerStyles(after)).toEqual(listLayerStyles(before));
     expect(getOverlay('waves').layers).not.toEqual(before.overlays[0].layers);
   });
 
@@ -68,13 +75,13 @@ describe('the forecast on the map', () => {
 
     expect(screen.getByText('23:00')).toBeOnTheScreen();
     expect(screen.getByText('Outside legal hours')).toBeOnTheScreen();
-    expect(getPinProperties(CYCLOPS_CAVE_ID)?.icon).toBe('night');
+    expect(getPinAppearance(CYCLOPS_CAVE_ID).icon).toBe('night');
   });
 
   it('judges the current hour by the minute', async () => {
     await openMapWithForecast(createFakeServices({ nowMs: Date.parse('2027-07-10T17:20:00Z') }));
 
-    expect(getPinProperties('paf-02')?.icon).toMatch(/^night/);
+    expect(getPinAppearance('paf-02').icon).toMatch(/^night/);
   });
 
   it('ends at hour 167, and returns to now', async () => {
@@ -82,7 +89,7 @@ describe('the forecast on the map', () => {
 
     moveSlider(167);
     expect(screen.getByRole('button', { name: 'One hour later' })).toBeDisabled();
-    expect(getPinProperties(CYCLOPS_CAVE_ID)?.score).toMatch(/^\d+$/);
+    expect(getPinAppearance(CYCLOPS_CAVE_ID).score).toMatch(/^\d+$/);
 
     await pressButton('Saturday 17 July 08:00. Back to now');
     expect(screen.getByRole('button', { name: 'One hour earlier' })).toBeDisabled();
@@ -101,18 +108,17 @@ describe('the forecast on the map', () => {
   it('says when the forecast is stale', async () => {
     await reopenMapOffline(2);
 
-    expect(screen.getByText('Forecast from Sat 09:00')).toBeOnTheScreen();
+    expect(screen.getByText('Forecast from 10 Jul, 09:00')).toBeOnTheScreen();
   });
 
   it('shows no score or wind from an expired forecast', async () => {
     await reopenMapOffline(8);
 
     expect(screen.getByText('No forecast')).toBeOnTheScreen();
-    expect(getPinProperties(CYCLOPS_CAVE_ID)).toEqual({
-      id: CYCLOPS_CAVE_ID,
+    expect(getPinAppearance(CYCLOPS_CAVE_ID)).toEqual({
       icon: 'unknown',
       score: '—',
-      rank: 102,
+      hasWindArrow: false,
     });
   });
 });

@@ -5,6 +5,7 @@ import type { Coordinates } from '../../src/lib/geo/coordinates';
 import type { MapCamera } from '../../src/lib/map/camera';
 import type { MapCanvasProps } from '../../src/map/MapCanvasProps';
 import type { PressTarget } from '../../src/map/pressTarget';
+import { evaluateProperty, matchesFilter } from './evaluateLayer';
 import { applyChange } from './renderApp';
 
 export function getCanvasProps() {
@@ -21,8 +22,16 @@ export function getOverlay(overlayId: string) {
   return overlay;
 }
 
-export function getPinProperties(spotId: string) {
-  return getOverlay('pins').data.features.find(({ properties }) => properties?.id === spotId)?.properties;
+/** What a map engine would draw for the spot. */
+export function getPinAppearance(spotId: string) {
+  const { data, layers } = getOverlay('pins');
+  const { properties } = data.features.find((pin) => pin.properties?.id === spotId)!;
+  const findLayer = (layerId: string) => layers.find(({ id }) => id === layerId)!;
+  return {
+    icon: String(evaluateProperty(findLayer('pin'), 'icon-image', properties)),
+    score: String(evaluateProperty(findLayer('pin'), 'text-field', properties)),
+    hasWindArrow: matchesFilter(findLayer('wind-detail'), properties),
+  };
 }
 
 export function pressMap(target: PressTarget | null, position: Coordinates = { lat: 34.96, lon: 34.07 }) {

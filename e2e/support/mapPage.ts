@@ -34,3 +34,13 @@ export function getRenderedValues(page: Page, layerId: string, property = 'id'):
     [layerId, property],
   );
 }
+
+export function getRenderedWaveColors(page: Page): Promise<string[]> {
+  return page.evaluate(() =>
+    window
+      .previewMap!.queryRenderedFeatures()
+      .flatMap(({ source, layer }) =>
+        source === 'waves' && layer.type === 'fill' ? String(layer.paint?.['fill-color']) : [],
+      ),
+  );
+}

@@ -13,12 +13,13 @@ export function toVisibility(isVisible: boolean): 'visible' | 'none' {
   return isVisible ? 'visible' : 'none';
 }
 
-/** Looks up a feature's `property` in `entries`, which must not be empty. */
+/** Looks up `input`, a feature's property name or an expression, in `entries`, which must not be empty. */
 export function buildLookup<Value extends string | number>(
-  property: string,
-  entries: readonly (readonly [key: string, value: Value])[],
+  input: string | Expression<'at'>,
+  entries: readonly (readonly [key: string | number, value: Value])[],
   fallback: Value,
 ): Expression<'match'> {
   const [[firstKey, firstValue], ...otherEntries] = entries;
-  return ['match', ['get', property], firstKey, firstValue, ...otherEntries.flat(), fallback];
+  const key: Expression<'get' | 'at'> = typeof input === 'string' ? ['get', input] : input;
+  return ['match', key, firstKey, firstValue, ...otherEntries.flat(), fallback];
 }

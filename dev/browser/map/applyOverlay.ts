@@ -16,7 +16,9 @@ export function applyOverlay(map: GlMap, overlay: MapOverlay, previousOverlay: M
   if (overlay.data !== previousOverlay.data)
     void map.getSource<GeoJSONSource>(overlay.id)?.setData(overlay.data);
   if (overlay.layers === previousOverlay.layers) return;
-  for (const { id, layout = {}, paint = {} } of layers) {
+  for (const layer of layers) {
+    const { id, layout = {}, paint = {} } = layer;
+    if ('filter' in layer) map.setFilter(id, layer.filter);
     Object.entries(layout).forEach((entry) => map.setLayoutProperty(id, ...(entry as LayoutEntry)));
     Object.entries(paint).forEach((entry) => map.setPaintProperty(id, ...(entry as PaintEntry)));
   }

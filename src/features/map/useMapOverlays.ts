@@ -9,11 +9,12 @@ import type { MapSelection } from '../../lib/map/mapSelection';
 import type { SpotPin } from '../../lib/map/spotPin';
 import { getDayStartMs } from '../../lib/time/cyprusTime';
 import type { MapOverlay } from '../../map/MapCanvasProps';
-import { buildPinData, buildPinLayers, PIN_OVERLAY_ID } from '../../map/overlays/pinOverlay';
+import { buildPinData, buildPinLayer, PIN_OVERLAY_ID } from '../../map/overlays/pinOverlay';
 import { buildPositionOverlay } from '../../map/overlays/positionOverlay';
 import { buildSelectionOverlay } from '../../map/overlays/selectionOverlay';
 import { buildSpotNameOverlay } from '../../map/overlays/spotNameOverlay';
-import { buildWaveOverlay } from '../../map/overlays/waveOverlay';
+import { buildWaveOverlay, HIDDEN_WAVE_OVERLAY } from '../../map/overlays/waveOverlay';
+import { buildWindLayers } from '../../map/overlays/windLayers';
 import { buildZoneOverlay } from '../../map/overlays/zoneOverlay';
 import type { LayerVisibility } from './layerVisibility';
 import { useMapPalette } from './useMapPalette';
@@ -36,18 +37,16 @@ function usePositionOverlay(): MapOverlay {
 
 function usePinOverlay({ pins, visibility, selection }: MapContent): MapOverlay {
   const palette = useMapPalette();
-  const { formatWindSpeed } = useI18n();
+  const { windUnit } = useI18n();
+  const spots = useSpots();
   const selectedSpotId = selection?.kind === 'spot' ? selection.spotId : undefined;
-  const layers = useMemo(() => buildPinLayers(palette, visibility.wind), [palette, visibility.wind]);
-  return useMemo(
-    () => ({
-      id: PIN_OVERLAY_ID,
-      isPressable: true,
-      data: buildPinData(pins, { selectedSpotId, formatWindSpeed }),
-      layers,
-    }),
-    [pins, selectedSpotId, formatWindSpeed, layers],
+  const windLayers = useMemo(
+    () => buildWindLayers(PIN_OVERLAY_ID, { spots, palette, windUnit, isVisible: visibility.wind }),
+    [spots, palette, windUnit, visibility.wind],
   );
+  const layers = useMemo(() => [...windLayers, buildPinLayer(selectedSpotId)], [windLayers, selectedSpotId]);
+  const data = useMemo(() => buildPinData(pins, windUnit), [pins, windUnit]);
+  return useMemo(() => ({ id: PIN_OVERLAY_ID, isPressable: true, data, layers }), [data, layers]);
 }
 
 /** Each overlay keeps its identity until its own inputs change, so the canvas sends only what is new. */
@@ -59,7 +58,10 @@ export function useMapOverlays(content: MapContent): MapOverlay[] {
   const dayStartMs = getDayStartMs(timeMs);
 
   return [
-    useMemo(() => buildWaveOverlay(pins, visibility.waves), [pins, visibility.waves]),
+    useMemo(
+      () => (visibility.waves ? buildWaveOverlay(pins, true) : HIDDEN_WAVE_OVERLAY),
+      [pins, visibility.waves],
+    ),
     useMemo(
       () => buildZoneOverlay(ZONES, { palette, timeMs: dayStartMs, isVisible: visibility.zones }),
       [palette, dayStartMs, visibility.zones],

@@ -6,10 +6,8 @@ import { findSpotZone } from '../../data/zones/zoneQueries';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useSpots } from '../../hooks/useSpots';
 import { useStores } from '../../hooks/useStores';
-import { getForecastHour } from '../../lib/conditions/forecastHour';
 import { getUsableForecast } from '../../lib/forecast/freshness';
-import type { SpotPin } from '../../lib/map/spotPin';
-import { computeLegalHours, isWithinLegalHours } from '../../lib/rules/legalHours';
+import { buildSpotPin, type SpotPin } from '../../lib/map/spotPin';
 
 export function useSpotPins(timeMs: number): readonly SpotPin[] {
   const spots = useSpots();
@@ -20,15 +18,7 @@ export function useSpotPins(timeMs: number): readonly SpotPin[] {
     () =>
       spots.map((spot) => {
         const forecast = getUsableForecast(spot, forecasts[spot.id], nowMs);
-        const legalHours = computeLegalHours(spot, timeMs, RULE_PARAMS);
-        return {
-          spot,
-          hour: getForecastHour(spot, forecast, timeMs),
-          fetchedAtMs: forecast?.fetchedAtMs,
-          legalHours,
-          isLegalHour: isWithinLegalHours(legalHours, timeMs),
-          zone: findSpotZone(spot, timeMs),
-        };
+        return buildSpotPin({ spot, forecast, zone: findSpotZone(spot, timeMs) }, timeMs, RULE_PARAMS);
       }),
     [spots, forecasts, nowMs, timeMs],
   );

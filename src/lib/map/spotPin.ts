@@ -1,7 +1,9 @@
 import { getScoreBand, type ScoreBand } from '../conditions/diveScore';
-import type { ForecastHour } from '../conditions/forecastHour';
+import { getForecastHour, type ForecastHour } from '../conditions/forecastHour';
 import { getVerdict } from '../conditions/verdict';
-import type { LegalHours } from '../rules/legalHours';
+import type { SpotForecast } from '../forecast/spotForecast';
+import { computeLegalHours, isWithinLegalHours, type LegalHours } from '../rules/legalHours';
+import type { RuleParams } from '../rules/ruleParams';
 import type { Spot } from '../spots/spot';
 import type { Zone } from '../zones/zone';
 
@@ -14,6 +16,26 @@ export interface SpotPin {
   isLegalHour: boolean;
   /** The zone in force at the spot. */
   zone: Zone | undefined;
+}
+
+interface SpotPinInput extends Pick<SpotPin, 'spot' | 'zone'> {
+  forecast: SpotForecast | undefined;
+}
+
+export function buildSpotPin(
+  { spot, forecast, zone }: SpotPinInput,
+  timeMs: number,
+  rules: RuleParams,
+): SpotPin {
+  const legalHours = computeLegalHours(spot, timeMs, rules);
+  return {
+    spot,
+    hour: getForecastHour(spot, forecast, timeMs),
+    fetchedAtMs: forecast?.fetchedAtMs,
+    legalHours,
+    isLegalHour: isWithinLegalHours(legalHours, timeMs),
+    zone,
+  };
 }
 
 /** `night`: outside legal hours. `closed`: inside a closed zone. */

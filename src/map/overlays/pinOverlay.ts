@@ -1,78 +1,68 @@
-import type { LayerSpecification } from '@maplibre/maplibre-react-native';
+import type { SymbolLayerSpecification } from '@maplibre/maplibre-react-native';
 import { featureCollection, point } from '@turf/helpers';
 import type { FeatureCollection, Point } from 'geojson';
 
 import { findDiveHazards } from '../../lib/conditions/hazards';
 import { ICON_PIXEL_RATIO } from '../../lib/map/packSchema';
 import { getPinTone, type SpotPin } from '../../lib/map/spotPin';
-import { PIN_COLORS, type MapPalette } from '../../theme/mapPalettes';
-import { buildFontStack, buildLookup } from '../expressions';
-import { buildWindLayers, getWindProperties } from './windLayers';
+import type { WindUnit } from '../../lib/settings/settings';
+import { PIN_COLORS } from '../../theme/mapPalettes';
+import { buildFontStack, buildLookup, type Expression } from '../expressions';
+import { encodePinValues, MISSING_PIN_VALUE, readPinValue } from './pinValues';
+import { getWindValues } from './windLayers';
 
 export const PIN_OVERLAY_ID = 'pins';
 
-const SELECTED_RANK = 0;
-const UNSCORED_RANK = 102;
+/** Added to the sort key of every pin but the selected one. It exceeds the range of scores. */
+const UNSELECTED_SORT_OFFSET = 1000;
 
-interface PinDataOptions {
-  selectedSpotId: string | undefined;
-  formatWindSpeed(speedKmh: number): string;
+const PIN_ICONS = Object.entries(PIN_COLORS).flatMap(([tone, { text }]) => [
+  { name: tone, textColor: text },
+  { name: `${tone}-hazard`, textColor: text },
+]);
+
+function getIconIndex(pin: SpotPin): number {
+  const tone = getPinTone(pin);
+  const iconName = findDiveHazards(pin.hour).length > 0 ? `${tone}-hazard` : tone;
+  return PIN_ICONS.findIndex(({ name }) => name === iconName);
 }
 
-/** Where pins overlap, the one with the lowest rank is drawn: the selected spot, then the highest score. */
-function getPinRank({ spot, hour }: SpotPin, selectedSpotId: string | undefined): number {
-  if (spot.id === selectedSpotId) return SELECTED_RANK;
-  return hour.score === null ? UNSCORED_RANK : UNSCORED_RANK - 1 - hour.score;
+function readIconField(field: 'name' | 'textColor', fallback: string): Expression<'match'> {
+  const entries = PIN_ICONS.map((icon, index) => [index, icon[field]] as const);
+  return buildLookup(readPinValue('iconIndex'), entries, fallback);
 }
 
-export function buildPinData(
-  pins: readonly SpotPin[],
-  { selectedSpotId, formatWindSpeed }: PinDataOptions,
-): FeatureCollection<Point> {
+export function buildPinData(pins: readonly SpotPin[], windUnit: WindUnit): FeatureCollection<Point> {
   return featureCollection(
-    pins.map((pin) => {
-      const { spot, hour } = pin;
-      const tone = getPinTone(pin);
-      return point([spot.lon, spot.lat], {
-        id: spot.id,
-        icon: findDiveHazards(hour).length > 0 ? `${tone}-hazard` : tone,
-        score: String(hour.score ?? '—'),
-        rank: getPinRank(pin, selectedSpotId),
-        ...getWindProperties(pin, formatWindSpeed),
-      });
-    }),
+    pins.map((pin) =>
+      point([pin.spot.lon, pin.spot.lat], {
+        id: pin.spot.id,
+        ...encodePinValues({
+          iconIndex: getIconIndex(pin),
+          score: pin.hour.score ?? MISSING_PIN_VALUE,
+          ...getWindValues(pin.hour, windUnit),
+        }),
+      }),
+    ),
   );
 }
 
-export function buildPinLayers(palette: MapPalette, isWindVisible: boolean): LayerSpecification[] {
-  const textColorsByIcon = Object.entries(PIN_COLORS).flatMap(([tone, { text }]) => [
-    [tone, text] as const,
-    [`${tone}-hazard`, text] as const,
-  ]);
-  return [
-    ...buildWindLayers(PIN_OVERLAY_ID, palette, isWindVisible),
-    {
-      id: 'pin',
-      type: 'symbol',
-      source: PIN_OVERLAY_ID,
-      layout: {
-        'symbol-sort-key': ['get', 'rank'],
-        'icon-image': ['get', 'icon'],
-        'icon-size': [
-          'interpolate',
-          ['linear'],
-          ['zoom'],
-          7,
-          0.8 / ICON_PIXEL_RATIO,
-          10,
-          1 / ICON_PIXEL_RATIO,
-        ],
-        'text-field': ['get', 'score'],
-        'text-font': buildFontStack('Inter-Bold'),
-        'text-size': ['interpolate', ['linear'], ['zoom'], 7, 13, 10, 15],
-        'text-padding': 0,
-      },
-      paint: { 'text-color': buildLookup('icon', textColorsByIcon, PIN_COLORS.unknown.text) },
+export function buildPinLayer(selectedSpotId = ''): SymbolLayerSpecification {
+  const score = readPinValue('score');
+  return {
+    id: 'pin',
+    type: 'symbol',
+    source: PIN_OVERLAY_ID,
+    layout: {
+      // Where pins overlap, the lowest key is drawn: the selected spot, then the highest score.
+      'symbol-sort-key': ['-', buildLookup('id', [[selectedSpotId, 0]], UNSELECTED_SORT_OFFSET), score],
+      'icon-image': readIconField('name', 'unknown'),
+      'icon-size': ['interpolate', ['linear'], ['zoom'], 7, 0.8 / ICON_PIXEL_RATIO, 10, 1 / ICON_PIXEL_RATIO],
+      'text-field': ['match', score, MISSING_PIN_VALUE, '—', ['to-string', score]],
+      'text-font': buildFontStack('Inter-Bold'),
+      'text-size': ['interpolate', ['linear'], ['zoom'], 7, 13, 10, 15],
+      'text-padding': 0,
     },
-  ];
+    paint: { 'text-color': readIconField('textColor', PIN_COLORS.unknown.text) },
+  };
 }

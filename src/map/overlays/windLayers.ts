@@ -1,11 +1,15 @@
 import type { SymbolLayerSpecification } from '@maplibre/maplibre-react-native';
 
+import type { ForecastHour } from '../../lib/conditions/forecastHour';
 import { normalizeBearingDeg } from '../../lib/geo/compass';
 import { RADIANS_PER_DEGREE } from '../../lib/geo/distance';
 import { ICON_PIXEL_RATIO } from '../../lib/map/packSchema';
-import type { SpotPin } from '../../lib/map/spotPin';
+import type { WindUnit } from '../../lib/settings/settings';
+import type { Spot } from '../../lib/spots/spot';
+import { convertWindSpeed } from '../../lib/units/quantity';
 import type { MapPalette } from '../../theme/mapPalettes';
-import { buildFontStack, toVisibility, type Expression } from '../expressions';
+import { buildFontStack, buildLookup, toVisibility, type Expression } from '../expressions';
+import { MISSING_PIN_VALUE, readPinValue, type PinValues } from './pinValues';
 
 /** From this zoom every spot has an arrow and its speed. Further out, arrows give way to pins and each other. */
 const DETAIL_MIN_ZOOM = 9.5;
@@ -14,60 +18,66 @@ const OVERVIEW_ARROW_DISTANCE = 52;
 const DETAIL_ARROW_DISTANCE = 35;
 const SPEED_DISTANCE = { x: 74, y: 58 };
 const SPEED_TEXT_SIZE = 11;
-const OFFSET_STOPS_DEG = [0, 45, 90, 135, 180, 225, 270, 315, 360];
+/** From -360 to 360, the range of the difference between two bearings. */
+const OFFSET_STOPS_DEG = Array.from({ length: 17 }, (_, index) => 45 * index - 360);
 
-interface WindProperties {
-  /** The bearing towards which the wind blows. */
-  arrowDeg: number;
-  /** `seaDeg` relative to the arrow, because `icon-offset` rotates with the icon. */
-  offsetDeg: number;
-  seaDeg: number;
-  speed: string;
+interface WindLayerOptions {
+  spots: readonly Spot[];
+  palette: MapPalette;
+  windUnit: WindUnit;
+  isVisible: boolean;
 }
 
-export function getWindProperties(
-  { spot, hour }: SpotPin,
-  formatWindSpeed: (speedKmh: number) => string,
-): WindProperties | null {
-  if (hour.windDirDeg === null || hour.windSpeedKmh === null) return null;
-  const arrowDeg = normalizeBearingDeg(hour.windDirDeg + 180);
+/** `arrowDeg` is the bearing towards which the wind blows, and `windSpeed` is in `windUnit`. */
+export function getWindValues(
+  { windDirDeg, windSpeedKmh }: ForecastHour,
+  windUnit: WindUnit,
+): Pick<PinValues, 'arrowDeg' | 'windSpeed'> {
+  if (windDirDeg === null || windSpeedKmh === null) {
+    return { arrowDeg: MISSING_PIN_VALUE, windSpeed: MISSING_PIN_VALUE };
+  }
   return {
-    arrowDeg,
-    offsetDeg: normalizeBearingDeg(spot.coastBearingDeg - arrowDeg),
-    seaDeg: spot.coastBearingDeg,
-    speed: formatWindSpeed(hour.windSpeedKmh),
+    arrowDeg: normalizeBearingDeg(Math.round(windDirDeg) + 180),
+    windSpeed: Math.round(convertWindSpeed(windSpeedKmh, windUnit).value),
   };
 }
 
-/** An offset towards the bearing in the feature's `property`, on an ellipse with the given radii. */
+/** An offset towards `bearingDeg`, on an ellipse with the given radii. */
 function buildBearingOffset(
-  property: keyof WindProperties,
+  bearingDeg: Expression<'match' | '-'>,
   radiusX: number,
   radiusY = radiusX,
 ): Expression<'interpolate'> {
-  const stops = OFFSET_STOPS_DEG.flatMap((bearingDeg): [number, ['literal', number[]]] => {
-    const bearingRad = bearingDeg * RADIANS_PER_DEGREE;
-    return [bearingDeg, ['literal', [radiusX * Math.sin(bearingRad), -radiusY * Math.cos(bearingRad)]]];
+  const stops = OFFSET_STOPS_DEG.flatMap((stopDeg): [number, ['literal', number[]]] => {
+    const stopRad = stopDeg * RADIANS_PER_DEGREE;
+    return [stopDeg, ['literal', [radiusX * Math.sin(stopRad), -radiusY * Math.cos(stopRad)]]];
   });
-  return ['interpolate', ['linear'], ['get', property], ...stops];
+  return ['interpolate', ['linear'], bearingDeg, ...stops];
 }
 
 /** Draws each arrow on the seaward side of its pin. */
 export function buildWindLayers(
   source: string,
-  palette: MapPalette,
-  isVisible: boolean,
+  { spots, palette, windUnit, isVisible }: WindLayerOptions,
 ): SymbolLayerSpecification[] {
+  const arrowDeg = readPinValue('arrowDeg');
+  const seawardDeg = buildLookup(
+    'id',
+    spots.map(({ id, coastBearingDeg }) => [id, coastBearingDeg]),
+    0,
+  );
+  // `icon-offset` rotates with the icon, so its bearing is relative to the arrow.
+  const offsetDeg: Expression<'-'> = ['-', seawardDeg, arrowDeg];
   const layer = {
     type: 'symbol',
     source,
-    filter: ['has', 'arrowDeg'],
+    filter: ['!=', arrowDeg, MISSING_PIN_VALUE],
   } satisfies Partial<SymbolLayerSpecification>;
   const arrowLayout: SymbolLayerSpecification['layout'] = {
     visibility: toVisibility(isVisible),
     'icon-image': 'wind-arrow',
     'icon-size': 1 / ICON_PIXEL_RATIO,
-    'icon-rotate': ['get', 'arrowDeg'],
+    'icon-rotate': arrowDeg,
   };
   return [
     {
@@ -76,7 +86,7 @@ export function buildWindLayers(
       maxzoom: DETAIL_MIN_ZOOM,
       layout: {
         ...arrowLayout,
-        'icon-offset': buildBearingOffset('offsetDeg', OVERVIEW_ARROW_DISTANCE * ICON_PIXEL_RATIO),
+        'icon-offset': buildBearingOffset(offsetDeg, OVERVIEW_ARROW_DISTANCE * ICON_PIXEL_RATIO),
       },
     },
     {
@@ -85,13 +95,17 @@ export function buildWindLayers(
       minzoom: DETAIL_MIN_ZOOM,
       layout: {
         ...arrowLayout,
-        'icon-offset': buildBearingOffset('offsetDeg', DETAIL_ARROW_DISTANCE * ICON_PIXEL_RATIO),
+        'icon-offset': buildBearingOffset(offsetDeg, DETAIL_ARROW_DISTANCE * ICON_PIXEL_RATIO),
         'icon-allow-overlap': true,
-        'text-field': ['get', 'speed'],
+        'text-field': [
+          'concat',
+          ['to-string', readPinValue('windSpeed')],
+          `\u00a0${convertWindSpeed(0, windUnit).unit}`,
+        ],
         'text-font': buildFontStack('Inter-Bold'),
         'text-size': SPEED_TEXT_SIZE,
         'text-offset': buildBearingOffset(
-          'seaDeg',
+          seawardDeg,
           SPEED_DISTANCE.x / SPEED_TEXT_SIZE,
           SPEED_DISTANCE.y / SPEED_TEXT_SIZE,
         ),
