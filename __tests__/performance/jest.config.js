@@ -1,0 +1,8 @@
+const { projects, testTimeout } = require('../../jest.config');
+
+module.exports = {
+  ...projects.find(({ displayName }) => displayName === 'ios'),
+  rootDir: '../..',
+  testMatch: ['**/*.perf-test.tsx'],
+  testTimeout,
+};
