@@ -33,7 +33,13 @@ export function StackHeader({ title, actions, color, hasSos = true }: StackHeade
       />
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText variant="heading" role="heading" numberOfLines={2} color={color}>
+          <AppText
+            variant="heading"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
+            color={color}
+          >
             {title}
           </AppText>
         )}

@@ -7,7 +7,6 @@ import { findDiveWindow } from '../../lib/conditions/diveWindow';
 import { findHazardPeriods, type HazardPeriods } from '../../lib/conditions/hazardPeriods';
 import { findUncheckedHazards, type Hazard } from '../../lib/conditions/hazards';
 import { formatClockRange, getHourStartMs } from '../../lib/time/cyprusTime';
-import { AppText } from '../../ui/AppText';
 import type { IconName } from '../../ui/Icon';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
@@ -45,10 +44,8 @@ export function DayPlanCard({ outlook, canRecommend }: DayPlanCardProps): ReactE
       {diveWindow && (
         <ListRow
           icon="clock-check-outline"
-          title={t('spot.bestWindow')}
-          trailing={
-            <AppText variant="label">{formatClockRange(diveWindow.startMs, diveWindow.endMs)}</AppText>
-          }
+          title={formatClockRange(diveWindow.startMs, diveWindow.endMs)}
+          subtitle={t('spot.bestWindow')}
         />
       )}
       {canRecommend && !diveWindow && (

@@ -4,7 +4,7 @@ export const spot = {
   now: 'τώρα',
   atTime: 'στις %{time}',
   fromTime: 'από τις %{time}',
-  bestWindow: 'Καλύτερα',
+  bestWindow: 'Οι καλύτερες ώρες για βουτιά',
   noWindowLeft: 'Δεν απομένει καλό δίωρο σήμερα',
   noHazards: 'Δεν προβλέπονται κίνδυνοι',
   uncheckedHazards: 'Λείπουν δεδομένα για',

@@ -4,7 +4,7 @@ export const spot = {
   now: 'now',
   atTime: 'at %{time}',
   fromTime: 'from %{time}',
-  bestWindow: 'Best window',
+  bestWindow: 'The best window to dive',
   noWindowLeft: 'No good 2-hour window left today',
   noHazards: 'No hazards forecast',
   uncheckedHazards: 'No data to rule out',
