@@ -21,7 +21,7 @@ describe('acceptance 4: a location inside a marine protected area', () => {
 describe('acceptance 5: 20 minutes after the end of legal hours', () => {
   it('warns that it is outside legal hours', async () => {
     const services = await renderOfflineMap();
-    expect(getGpsCheckBanner()).toHaveTextContent(/Until 20:04/);
+    expect(getGpsCheckBanner()).toHaveTextContent(/until 20:04/);
 
     services.clock.setNowMs(Date.parse('2027-07-10T20:24+03:00'));
     await applyChange(() => services.location.emitFix());

@@ -5,7 +5,7 @@ import { createDocumentRepository } from '../../src/storage/documentRepository';
 import { OWN_SPOTS_DOCUMENT } from '../../src/storage/ownSpotsDocument';
 import { buildOwnSpotFixture } from '../support/buildOwnSpotFixture';
 import { POSITIONS } from '../support/positions';
-import { pressButton, renderApp, restartApp } from '../support/renderApp';
+import { applyChange, pressButton, renderApp, restartApp } from '../support/renderApp';
 import { createServicesWithWeather, resumeAt } from '../support/todayScreen';
 import { listReminders, openPlanner, renderPlanner } from '../support/tripScreen';
 
@@ -57,6 +57,16 @@ describe('weather hazards', () => {
     await resumeAt(services, '2027-07-10T13:10+03:00');
 
     expect(screen.getByText('High waves 13:00–24:00')).toBeOnTheScreen();
+  });
+
+  it('marks a hazard-free forecast that is stale', async () => {
+    const services = await renderApp(createServicesWithWeather());
+    await openPlanner('Pissouri Bay');
+
+    await applyChange(() => services.network.setConnected(false));
+    await resumeAt(services, '2027-07-10T16:00+03:00');
+
+    expect(screen.getByText('Stale forecast')).toBeOnTheScreen();
   });
 
   it('does not count UV', async () => {

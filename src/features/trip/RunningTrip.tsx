@@ -50,6 +50,7 @@ export function RunningTrip({ trip, isForOtherSpot }: RunningTripProps): ReactEl
       />
       {/* Not in the footer, where a double tap on "Start trip" would land. */}
       <Button icon="flag-checkered" label={t('trip.end')} onPress={handleEndPress} />
+      <SpotZoneNotice spot={trip.position} timeMs={nowMs} />
       {/* Notices that depend on the time stay below "End trip", or it could move under a repeated tap on the stepper. */}
       {isTripOverdue(trip, nowMs) && (
         <Notice
@@ -61,7 +62,6 @@ export function RunningTrip({ trip, isForOtherSpot }: RunningTripProps): ReactEl
       )}
       <TripHazardNotice trip={trip} startMs={nowMs} />
       <OutdatedPlanNotice trip={trip} />
-      <SpotZoneNotice spot={trip.position} timeMs={nowMs} />
       <TripProblemNotices />
       <DivePlanCard trip={trip} />
       <TripSafeguards trip={trip} problems={problems} />
