@@ -77,3 +77,12 @@
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/*
+ * A covered screen keeps its layout, as it does on a phone. Under the navigator's `display: none`, FlashList
+ * measures every row as 0 high and renders the whole list.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getSpotRestriction } from '../../data/zones/zoneQueries';
@@ -17,18 +17,23 @@ import { MurkyNote } from '../conditions/MurkyNote';
 import { RestrictionBadge } from '../conditions/RestrictionBadge';
 import { WindowHeading } from './WindowHeading';
 
-interface BestWindowCardProps {
-  diveWindow: DiveWindow;
+interface BestWindowCardProps extends DiveWindow {
   dayOffset: number;
 }
 
-export function BestWindowCard({ diveWindow, dayOffset }: BestWindowCardProps): ReactElement {
+/** Takes the window's fields as props, so that the refresh of another spot does not render it. */
+export const BestWindowCard = memo(function BestWindowCard({
+  outlook,
+  hour,
+  startMs,
+  endMs,
+  dayOffset,
+}: BestWindowCardProps): ReactElement {
   const localizer = useI18n();
   const { nameLanguage, formatWaveHeight, formatDepth, formatTemperature } = localizer;
   const navigation = useAppNavigation();
   const { onHero, onHeroMuted } = usePalette();
-  const { hour, startMs, endMs } = diveWindow;
-  const { spot, forecast, dayStartMs } = diveWindow.outlook;
+  const { spot, forecast, dayStartMs } = outlook;
 
   return (
     <Touchable onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id, dayStartMs })}>
@@ -72,7 +77,7 @@ export function BestWindowCard({ diveWindow, dayOffset }: BestWindowCardProps): 
       </HeroSurface>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: SPACING.lg },

@@ -53,7 +53,7 @@ export function TodaySummary({ spots, dayOffset }: TodaySummaryProps): ReactElem
     <>
       <StaleNotice fetchedAtMs={fetchedAtMs} />
       {bestWindow ? (
-        <BestWindowCard diveWindow={bestWindow} dayOffset={windowDayOffset} />
+        <BestWindowCard {...bestWindow} dayOffset={windowDayOffset} />
       ) : (
         <NoWindowCard dayOffset={windowDayOffset} />
       )}
