@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { POSITIONS } from '../support/positions';
 import { advanceTime, launchApp, pressButton, restartApp } from '../support/renderApp';
 
 describe('first launch', () => {
@@ -47,6 +48,15 @@ describe('first launch', () => {
     await advanceTime(3000);
 
     expect(screen.getByRole('button', { name: 'SOS' })).toBeOnTheScreen();
+  });
+
+  it('offers zone warnings on Today, which start once location is allowed', async () => {
+    await launchApp(createFakeServices({ locationAccess: 'undetermined', position: POSITIONS.zenobiaWreck }));
+    await pressButton('Understood');
+
+    await pressButton('Allow location');
+
+    expect(screen.getByText('Inside wreck reserve')).toBeOnTheScreen();
   });
 
   it('follows a Greek phone', async () => {

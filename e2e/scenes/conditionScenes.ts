@@ -26,6 +26,7 @@ async function startTrip(driver: SceneDriver) {
 export const CONDITION_SCENES: Scene[] = [
   { name: 'welcome', query: { notice: undefined } },
   { name: 'today' },
+  { name: 'today-first-launch', query: { access: 'undetermined' } },
   { name: 'today-loading', query: { forecast: 'timeout' } },
   { name: 'today-offline', query: { network: 'offline' } },
   { name: 'today-partial', query: { forecast: 'partial' } },

@@ -4,6 +4,7 @@ import { NoSpotsState } from '../features/conditions/NoSpotsState';
 import { useRefreshToast } from '../features/conditions/useRefreshToast';
 import { useSelectedDay } from '../features/conditions/useSelectedDay';
 import { ForecastStatusText } from '../features/today/ForecastStatusText';
+import { LocationPrompt } from '../features/today/LocationPrompt';
 import { RankedSpotList } from '../features/today/RankedSpotList';
 import { RankingTitle } from '../features/today/RankingTitle';
 import { RefreshProgressBar } from '../features/today/RefreshProgressBar';
@@ -51,6 +52,7 @@ export function TodayScreen(): ReactElement {
               onChangeSearch={setSearch}
             />
             {spots.length > 0 && !hasQuery && <TodaySummary spots={spots} dayOffset={dayOffset} />}
+            {search === null && <LocationPrompt />}
             {spots.length > 0 && <RankingTitle spots={spots} dayOffset={dayOffset} />}
           </>
         }

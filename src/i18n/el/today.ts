@@ -17,6 +17,7 @@ export const today = {
     noneTitle: 'Δεν υπάρχουν καλές ώρες',
     noneBody: 'Κανένα σημείο δεν έχει δύο νόμιμες ώρες με ανεκτή θάλασσα χωρίς κινδύνους. Δείτε άλλη ημέρα.',
   },
+  locationPrompt: 'Προειδοποίηση στις απαγορευμένες ζώνες',
   spotCount: { one: '1 σημείο', other: '%{count} σημεία' },
   byBestHour: 'καλύτερη ώρα',
   distance: '%{distance}',

@@ -17,6 +17,7 @@ export const today = {
     noneTitle: 'No good window',
     noneBody: 'No spot has two legal hours of fair sea without hazards. Try another day.',
   },
+  locationPrompt: 'Get warned in no-fishing zones',
   spotCount: { one: '1 spot', other: '%{count} spots' },
   byBestHour: 'best legal hour',
   distance: '%{distance} away',
