@@ -42,6 +42,24 @@ describe('timer setup', () => {
     expect(screen.queryByText('Dry training only')).toBeNull();
   });
 
+  it('asks for seconds when a hold is typed as minutes and seconds', async () => {
+    await openTimer();
+    await typeText('Best hold in seconds', '2:30');
+
+    await pressButton('Start');
+
+    expect(screen.getByText('Enter whole seconds from 30 to 600, such as 150 for 2:30.')).toBeOnTheScreen();
+  });
+
+  it('keeps the dry-training notice open after a double tap on Start', async () => {
+    await openTimer();
+
+    await pressButton('Start');
+    await pressButton("I'm on dry land, start");
+
+    expect(screen.getByRole('button', { name: "I'm on dry land, start" })).toBeOnTheScreen();
+  });
+
   it('keeps the table and best hold after a restart', async () => {
     const services = await openTimer();
     await typeText('Best hold in seconds', '180');

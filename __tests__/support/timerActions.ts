@@ -1,5 +1,8 @@
 import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices';
-import { applyChange, openTab, pressButton, renderApp, typeText } from './renderApp';
+import { advanceTime, applyChange, openTab, pressButton, renderApp, typeText } from './renderApp';
+
+/** The interval in which the dry-training notice ignores a second tap. */
+const NOTICE_DELAY_MS = 400;
 
 export async function openTimer(services = createFakeServices({ isConnected: false })) {
   await renderApp(services);
@@ -14,6 +17,7 @@ export async function startCustomSession(roundCount = 2) {
   await typeText('Hold in seconds', '30');
   await typeText('Recovery in seconds', '30');
   await pressButton('Start');
+  await advanceTime(NOTICE_DELAY_MS);
   await pressButton("I'm on dry land, start");
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useI18n } from '../../i18n/I18nContext';
 import type { TableConfig } from '../../lib/timer/breathTable';
 import { Button } from '../../ui/Button';
@@ -22,6 +23,8 @@ interface DryTrainingSheetProps {
 
 export function DryTrainingSheet({ config, onConfirm, onClose }: DryTrainingSheetProps): ReactElement {
   const { t } = useI18n();
+  // The button covers Start, so the second tap of a double tap would confirm the notice unread.
+  const isConfirmDisabled = useDoubleTapGuard();
   return (
     <Sheet title={t('timer.notice.title')} onClose={onClose}>
       <TableWarningNotice config={config} />
@@ -35,7 +38,12 @@ export function DryTrainingSheet({ config, onConfirm, onClose }: DryTrainingShee
           />
         ))}
       </ListCard>
-      <Button icon="play" label={t('timer.notice.confirm')} onPress={onConfirm} />
+      <Button
+        icon="play"
+        label={t('timer.notice.confirm')}
+        disabled={isConfirmDisabled}
+        onPress={onConfirm}
+      />
     </Sheet>
   );
 }

@@ -37,7 +37,8 @@ export function ParameterStepper({ control, parameter, emptyHint }: ParameterSte
     durationS === null
       ? emptyHint
       : t('timer.minutes', { duration: formatTimerDuration(Math.floor(durationS)) });
-  const error = fieldState.invalid ? t('timer.rangeError', TABLE_RANGES[parameter]) : undefined;
+  const errorKey = isDuration ? 'timer.secondsRangeError' : 'timer.rangeError';
+  const error = fieldState.invalid ? t(errorKey, TABLE_RANGES[parameter]) : undefined;
 
   function stepValue(direction: 1 | -1): void {
     onChange(String(stepParameter(parameter, value, direction)));

@@ -14,6 +14,7 @@ export const timer = {
   increase: 'Increase: %{name}',
   decrease: 'Decrease: %{name}',
   rangeError: 'Enter a whole number from %{min} to %{max}.',
+  secondsRangeError: 'Enter whole seconds from %{min} to %{max}, such as 150 for 2:30.',
   optional: 'Optional',
   assumedBestHold: 'Using %{duration}',
   totalTime: 'Total time',
