@@ -21,8 +21,8 @@ describe('quantities', () => {
     ['formatCurrentSpeed', 1.2, { windUnit: 'beaufort' }, '1.2 km/h'],
     ['formatWeight', 5001, {}, '5.001 kg'],
     ['formatWeight', 5000, { units: 'imperial' }, '11.02 lb'],
-    ['formatFishLength', 450, { units: 'imperial' }, '17.7 in'],
-    ['formatMinimumLength', 450, { units: 'imperial' }, '17.8 in'],
+    ['formatFishLength', 450, { units: 'imperial' }, '17.75 in'],
+    ['formatMinimumLength', 450, { units: 'imperial' }, '17.75 in'],
   ] as const)('%s(%d) with %j is %s', (formatterName, value, settings, expectedText) => {
     expect(buildLocalizer(settings)[formatterName](value)).toBe(expectedText.replace(' ', '\u00a0'));
   });

@@ -6,7 +6,7 @@ import {
   parseMeasure,
   WEIGHT_MEASURE,
 } from '../../../src/lib/catches/measures';
-import { convertMinimumLength } from '../../../src/lib/units/quantity';
+import { convertFishLength, convertMinimumLength } from '../../../src/lib/units/quantity';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 1000 };
 const measureArbitrary = fc.constantFrom(LENGTH_MEASURE, WEIGHT_MEASURE);
@@ -70,4 +70,19 @@ describe('parseMeasure', () => {
 
 it('states the imperial weight range with ends that are accepted', () => {
   expect(getTypedRange(WEIGHT_MEASURE, 'imperial')).toEqual({ min: 0.03, max: 220.46 });
+});
+
+describe('lengths in inches', () => {
+  it.each(['5', '12', '12.3', '9.25', '17.75', '30'])('displays %s as it was typed', (text) => {
+    const lengthMm = parseMeasure(LENGTH_MEASURE, text, 'imperial').value!;
+    expect(String(convertFishLength(lengthMm, 'imperial').value)).toBe(text);
+  });
+
+  it('displays a length below the minimum only when it is undersize', () => {
+    for (let minSizeMm = 11; minSizeMm < 3000; minSizeMm += 1) {
+      const minimumInches = convertMinimumLength(minSizeMm, 'imperial').value;
+      expect(convertFishLength(minSizeMm, 'imperial').value).toBe(minimumInches);
+      expect(convertFishLength(minSizeMm - 1, 'imperial').value).toBeLessThan(minimumInches);
+    }
+  });
 });

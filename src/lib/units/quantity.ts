@@ -6,6 +6,8 @@ export const GRAMS_PER_POUND = 453.59237;
 const METRES_PER_FOOT = 0.3048;
 const METRES_PER_MILE = 1609.344;
 const KMH_PER_KNOT = 1.852;
+/** Tenths, then twentieths, which include quarters. */
+const PREFERRED_STEPS_PER_INCH = [10, 20];
 
 /** A value converted to the user's unit, and the number of decimals to show. */
 export interface Quantity {
@@ -63,17 +65,26 @@ export function convertCurrentSpeed(speedKmh: number, windUnit: WindUnit): Quant
   return { ...convertWindSpeed(speedKmh, windUnit === 'knots' ? 'knots' : 'kmh'), decimalCount: 1 };
 }
 
+/** The roundest number of inches that rounds down to `lengthMm`, as a typed length does. */
+function convertToInches(lengthMm: number): number {
+  const roundUp = (stepsPerInch: number): number =>
+    Math.ceil(Number(((lengthMm * stepsPerInch) / MM_PER_INCH).toFixed(6))) / stepsPerInch;
+  const preferredInches = PREFERRED_STEPS_PER_INCH.map(roundUp).find(
+    (inches) => Number((inches * MM_PER_INCH).toFixed(6)) < lengthMm + 1,
+  );
+  return preferredInches ?? roundUp(100);
+}
+
+/** Each millimetre has its own displayed value, so displayed lengths compare as the stored ones do. */
 export function convertFishLength(lengthMm: number, units: UnitSystem): Quantity {
   return units === 'metric'
     ? createTrimmedQuantity(lengthMm / 10, 'cm', 1)
-    : createTrimmedQuantity(lengthMm / MM_PER_INCH, 'in', 1);
+    : createTrimmedQuantity(convertToInches(lengthMm), 'in', 2);
 }
 
-/** Inches round up, so that a fish of the displayed length is never undersize. */
+/** The shortest storable length that is not undersize. */
 export function convertMinimumLength(lengthMm: number, units: UnitSystem): Quantity {
-  return units === 'metric'
-    ? convertFishLength(lengthMm, units)
-    : createTrimmedQuantity(Math.ceil((lengthMm / MM_PER_INCH) * 10) / 10, 'in', 1);
+  return convertFishLength(Math.ceil(lengthMm), units);
 }
 
 /** Kilograms keep every gram, so that a weight just above a limit never displays as the limit. */
