@@ -97,6 +97,20 @@ describe('deleting', () => {
     expect(await readStoredCatches(services)).toEqual(expectedCatches);
   });
 
+  it.each([
+    [0, '2 catches deleted', ['catch-2', 'catch-1']],
+    [10_000, 'Salema deleted', ['catch-2']],
+  ])('undoes a second deletion after %d ms as "%s"', async (delayMs, expectedMessage, expectedIds) => {
+    const services = await renderLog([{}, { speciesId: 'sarpa-salpa' }]);
+    await deleteSeabream();
+    await advanceTime(delayMs);
+    await pressButton(/Salema/);
+    await pressButton('Delete catch');
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    await pressButton('Undo');
+    expect((await readStoredCatches(services)).map(({ id }) => id)).toEqual(expectedIds);
+  });
+
   it('reports a failed write', async () => {
     const services = await renderLog([{}]);
     services.storage.shouldFailWrite = () => true;

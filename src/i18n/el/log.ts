@@ -18,7 +18,7 @@ export const log = {
       'Κάποιες ψαριές (%{months}) αποθηκεύτηκαν από νεότερη έκδοση. Ενημερώστε την εφαρμογή για να τις δείτε.',
     read_failed: 'Το τηλέφωνο δεν διάβασε κάποιες ψαριές (%{months}). Παραμένουν ανέπαφες.',
   },
-  deleted: 'Διαγράφηκε: %{name}',
+  deleted: { one: 'Διαγράφηκε: %{name}', other: 'Διαγράφηκαν %{count} ψαριές' },
   deleteFailed: 'Η ψαριά δεν διαγράφηκε. Δοκιμάστε ξανά.',
   undoFailed: 'Η ψαριά δεν επανήλθε.',
   limit: {
@@ -41,7 +41,7 @@ export const log = {
     exempt: 'Το βαρύτερο δεν μετρά: %{fish}',
     incomplete: 'Από τη μέτρηση ίσως λείπουν κάποιες ψαριές.',
     last24Hours: 'Υπέρβαση ορίου στο 24ωρο',
-    last24HoursBody: 'Με τα ψάρια της προηγούμενης ημέρας μετρούν %{weight}. Το όριο ισχύει για κάθε 24ωρο.',
+    last24HoursBody: 'Με τα ψάρια και των δύο ημερών μετρούν %{weight}. Το όριο ισχύει για κάθε 24ωρο.',
     last24HoursLeft: 'Με τα ψάρια της προηγούμενης ημέρας, το υπόλοιπο του 24ώρου είναι %{weight}.',
   },
   verdict: {
@@ -52,14 +52,18 @@ export const log = {
     minimum: 'ελάχ. %{length}',
   },
   warning: {
-    closed_season: 'Κλειστή περίοδος',
+    closed_season: 'Περίοδος απαγόρευσης',
     bag_limit: 'Πάνω από το όριο του είδους',
     spearing_unconfirmed: 'Ίσως απαγορεύεται',
     unlisted_species: 'Δεν ελέγχθηκε',
+    implausible_size: 'Ελέγξτε το μήκος και το βάρος',
+    closed_zone: 'Καταγραφή σε απαγορευμένη ζώνη',
+    outside_hours: 'Εκτός νόμιμων ωρών',
+    time_unconfirmed: 'Καταγραφή εκτός ωρών',
   },
   extraFish: 'Το επιπλέον ψάρι',
   export: {
-    title: 'Εξαγωγή ημερολογίου',
+    title: 'Εξαγωγή ψαριάς',
     body: {
       one: 'Αρχείο με %{count} ψαριά, για Excel, Numbers ή Google Sheets.',
       other: 'Αρχείο με τις %{count} ψαριές σας, για Excel, Numbers ή Google Sheets.',

@@ -16,7 +16,7 @@ export const log = {
     newer_version: 'A newer version of the app saved catches for %{months}. Update the app to see them.',
     read_failed: "The phone couldn't read the catches for %{months}. They have been left untouched.",
   },
-  deleted: '%{name} deleted',
+  deleted: { one: '%{name} deleted', other: '%{count} catches deleted' },
   deleteFailed: "Couldn't delete the catch. Try again.",
   undoFailed: "Couldn't bring the catch back.",
   limit: {
@@ -39,7 +39,7 @@ export const log = {
     exempt: 'Heaviest not counted: %{fish}',
     incomplete: 'Some catches may be missing from this count.',
     last24Hours: 'Over the limit for 24 hours',
-    last24HoursBody: '%{weight} counted with the previous day’s fish. The limit applies to any 24 hours.',
+    last24HoursBody: '%{weight} counted across two days. The limit applies to any 24 hours.',
     last24HoursLeft: 'With the previous day’s fish, %{weight} is left for these 24 hours.',
   },
   verdict: {
@@ -54,6 +54,10 @@ export const log = {
     bag_limit: 'Over species limit',
     spearing_unconfirmed: 'May be illegal to spear',
     unlisted_species: 'Rules not checked',
+    implausible_size: 'Check the length and weight',
+    closed_zone: 'Logged in a closed zone',
+    outside_hours: 'Outside legal hours',
+    time_unconfirmed: 'Logged after hours',
   },
   extraFish: 'Your extra fish',
   export: {
