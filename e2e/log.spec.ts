@@ -71,6 +71,28 @@ test('a swipe deletes a catch, undo restores it, and a deletion survives a reloa
   await expect(lionfishRow).toBeHidden();
 });
 
+test('the list shows rows again after its only catch was deleted from the form', async ({ page }) => {
+  const row = getButton(page, /^White seabream/);
+  await row.click();
+  await page.getByRole('textbox', { name: 'Note' }).hover();
+  await getButton(page, 'Delete catch').click();
+  await getButton(page, 'Undo').click();
+  await expect(row).toBeVisible();
+
+  await row.click();
+  await getButton(page, 'Delete catch').click();
+  await logCatch(page, 'Lionfish', '0.4');
+  await expect(getButton(page, /^Lionfish/)).toBeVisible();
+});
+
+test('Undo can be pressed after a double tap on Delete catch', async ({ page }) => {
+  await logCatch(page, 'Lionfish', '0.4');
+  await getButton(page, /^White seabream/).click();
+  await getButton(page, 'Delete catch').dblclick({ delay: 100 });
+  await getButton(page, 'Undo').click();
+  await expect(getButton(page, /^White seabream/)).toBeVisible();
+});
+
 test('a swipe opens a catch for editing', async ({ page }) => {
   await swipeRow(page, getButton(page, /^White seabream/), -170);
   await getButton(page, 'Edit').click();

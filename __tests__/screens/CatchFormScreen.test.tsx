@@ -7,6 +7,7 @@ import {
   createServicesWithCatches,
   fillCatchForm,
   openLog,
+  pickTime,
   readStoredCatches,
   renderLog,
   saveCatchForm,
@@ -25,11 +26,6 @@ async function renderFilledForm(options?: FakeServicesOptions) {
   await typeText('Length', '30');
   await typeText('Weight', '0,45');
   return services;
-}
-
-async function pickTime(fieldName: RegExp, time: string) {
-  await pressButton(fieldName);
-  await applyChange(() => fireEvent(screen.getByTestId('date-time-picker'), 'confirm', Date.parse(time)));
 }
 
 describe('validation', () => {

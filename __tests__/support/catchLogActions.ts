@@ -1,3 +1,5 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import {
   createFakeServices,
   type FakeServices,
@@ -7,7 +9,7 @@ import type { Catch } from '../../src/lib/catches/catch';
 import type { Settings } from '../../src/lib/settings/settings';
 import { createCatchRepository } from '../../src/storage/catchRepository';
 import { buildCatchListFixture } from './buildCatchFixture';
-import { advanceTime, openTab, pressButton, renderApp, typeText } from './renderApp';
+import { advanceTime, applyChange, openTab, pressButton, renderApp, typeText } from './renderApp';
 
 /** Longer than the interval in which the saved screen ignores a second tap. */
 const VERDICT_DELAY_MS = 500;
@@ -41,6 +43,11 @@ export async function fillCatchForm(speciesName: string, lengthText: string, wei
   await chooseSpecies(speciesName);
   await typeText('Length', lengthText);
   await typeText('Weight', weightText);
+}
+
+export async function pickTime(buttonName: string | RegExp, time: string) {
+  await pressButton(buttonName);
+  await applyChange(() => fireEvent(screen.getByTestId('date-time-picker'), 'confirm', Date.parse(time)));
 }
 
 export async function saveCatchForm() {

@@ -2,7 +2,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { CatchLogLoader } from '../features/catches/CatchLogLoader';
-import { useDeleteCatch } from '../features/catches/useDeleteCatch';
 import { CatchEditor } from '../features/catchForm/CatchEditor';
 import { toCatchFormValues } from '../features/catchForm/catchFormValues';
 import { SavedCatch } from '../features/catchForm/SavedCatch';
@@ -11,18 +10,17 @@ import { useStores } from '../hooks/useStores';
 import { useI18n } from '../i18n/I18nContext';
 import type { Catch } from '../lib/catches/catch';
 import { EMPTY_CATCH_FORM, type CatchFormValues } from '../lib/catches/catchForm';
-import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 import type { ScreenProps } from './ScreenProps';
 
 export function CatchFormScreen({ route }: ScreenProps<'CatchForm'>): ReactElement {
-  const { catchId, speciesId = '' } = route.params ?? {};
+  const { catchId: initialCatchId, speciesId = '' } = route.params ?? {};
   const i18n = useI18n();
   const { t } = i18n;
   const navigation = useAppNavigation();
-  const deleteCatch = useDeleteCatch();
   const { status, catches } = useStore(useStores().catchLog);
+  const [catchId, setCatchId] = useState(initialCatchId);
   const [newCatchValues, setNewCatchValues] = useState({ ...EMPTY_CATCH_FORM, speciesId });
   const [savedCatch, setSavedCatch] = useState<Catch | null>(null);
 
@@ -35,30 +33,27 @@ export function CatchFormScreen({ route }: ScreenProps<'CatchForm'>): ReactEleme
     if (isDeleted) navigation.goBack();
   }, [isDeleted, navigation]);
 
-  function showSavedCatch(record: Catch, { spotId, caughtAtMs }: CatchFormValues): void {
+  function showSavedCatch(record: Catch, { spotId, omitsPosition, caughtAtMs }: CatchFormValues): void {
     setSavedCatch(record);
     // The next fish is usually from the same dive.
-    setNewCatchValues({ ...EMPTY_CATCH_FORM, spotId, caughtAtMs });
+    setNewCatchValues({ ...EMPTY_CATCH_FORM, spotId, omitsPosition, caughtAtMs });
+  }
+
+  function editSavedCatch({ id }: Catch): void {
+    setCatchId(id);
+    setSavedCatch(null);
   }
 
   return (
     <Screen>
-      <StackHeader
-        title={savedCatch ? t('catchForm.savedTitle') : formTitle}
-        actions={
-          original &&
-          !savedCatch && (
-            <IconButton
-              icon="trash-can-outline"
-              label={t('catchForm.delete')}
-              onPress={() => deleteCatch(original)}
-            />
-          )
-        }
-      />
+      <StackHeader title={savedCatch ? t('catchForm.savedTitle') : formTitle} />
       <CatchLogLoader>
         {savedCatch && (
-          <SavedCatch record={savedCatch} onAddAnother={isEditing ? undefined : () => setSavedCatch(null)} />
+          <SavedCatch
+            record={savedCatch}
+            onEdit={() => editSavedCatch(savedCatch)}
+            onAddAnother={isEditing ? undefined : () => setSavedCatch(null)}
+          />
         )}
         {!savedCatch && !isDeleted && (
           <CatchEditor

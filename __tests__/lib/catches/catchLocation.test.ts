@@ -6,20 +6,24 @@ const FIX = { lat: 35.187, lon: 32.689, accuracyM: 8, timeMs: NOW_MS };
 
 describe('findNearestLocation', () => {
   it('keeps an accurate fix as the position of a catch made now', () => {
-    expect(findNearestLocation(SPOTS, FIX, NOW_MS, true)).toMatchObject({
+    expect(findNearestLocation(SPOTS, FIX, NOW_MS, null)).toMatchObject({
       spotId: 'til-01',
       position: { lat: 35.187, lon: 32.689 },
     });
   });
 
   it.each([
-    ['a backdated catch', FIX, false],
-    ['an inaccurate fix', { ...FIX, accuracyM: 101 }, true],
-  ])("uses the spot's position for %s", (_, fix, isCaughtNow) => {
-    expect(findNearestLocation(SPOTS, fix, NOW_MS, isCaughtNow).position).toEqual({
-      lat: 35.18648,
-      lon: 32.68999,
+    ['a catch made earlier today', FIX, Date.parse('2027-07-09T21:00:00Z')],
+    ['an inaccurate fix', { ...FIX, accuracyM: 101 }, null],
+  ])('gives a spot without a position for %s', (_, fix, caughtAtMs) => {
+    expect(findNearestLocation(SPOTS, fix, NOW_MS, caughtAtMs)).toMatchObject({
+      spotId: 'til-01',
+      position: null,
     });
+  });
+
+  it('chooses no spot for a catch of an earlier day', () => {
+    expect(findNearestLocation(SPOTS, FIX, NOW_MS, Date.parse('2027-07-09T20:59:00Z')).spotId).toBeNull();
   });
 
   it.each([
@@ -27,7 +31,7 @@ describe('findNearestLocation', () => {
     ['a fix older than ten minutes', { ...FIX, timeMs: NOW_MS - 600_001 }],
     ['a fix in Nicosia', { ...FIX, lat: 35.17, lon: 33.36 }],
   ])('chooses no spot for %s', (_, fix) => {
-    expect(findNearestLocation(SPOTS, fix, NOW_MS, true)).toEqual({
+    expect(findNearestLocation(SPOTS, fix, NOW_MS, null)).toEqual({
       spotId: null,
       spotName: null,
       position: null,

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { RULE_PARAMS } from '../../../src/data/ruleParams';
-import { computeDailyLimit, computeLimitUsage } from '../../../src/lib/catches/dailyLimit';
+import { computeCatchLimit, computeDailyLimit, computeLimitUsage } from '../../../src/lib/catches/dailyLimit';
 import { buildCatchListFixture } from '../../support/buildCatchFixture';
 
 const NOW_MS = Date.parse('2027-07-10T06:00:00Z');
@@ -93,5 +93,21 @@ describe('computeDailyLimit', () => {
       day: { status: 'within' },
       last24Hours: { status: 'unknown' },
     });
+  });
+});
+
+describe('computeCatchLimit', () => {
+  it.each([
+    ['2027-07-10T09:01:00Z', { status: 'exceeded', countedGrams: 6000 }],
+    ['2027-07-10T09:00:30Z', { status: 'within', countedGrams: 0 }],
+  ])('checks the later windows that contain a catch backdated to %s', (time, expectedUsage) => {
+    const catches = buildTimedCatches({
+      [time]: 3000,
+      '2027-07-11T08:00:00Z': 4000,
+      '2027-07-11T09:00:00Z': 3000,
+    });
+    expect(computeCatchLimit(catches, [], Date.parse(time), RULE_PARAMS).last24Hours).toMatchObject(
+      expectedUsage,
+    );
   });
 });

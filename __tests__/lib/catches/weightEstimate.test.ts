@@ -1,5 +1,5 @@
 import { findSpecies } from '../../../src/data/species/speciesCatalog';
-import { estimateWeightGrams, isWeightImplausible } from '../../../src/lib/catches/weightEstimate';
+import { estimateWeightGrams, isSizeImplausible } from '../../../src/lib/catches/weightEstimate';
 
 const SEABREAM = findSpecies('diplodus-sargus');
 
@@ -18,9 +18,11 @@ describe('estimateWeightGrams', () => {
 });
 
 it.each([
-  [37, true],
-  [600, false],
-  [3700, true],
-])('judges %d g against a typical 370 g as implausible: %s', (weightGrams, isExpected) => {
-  expect(isWeightImplausible(weightGrams, 370)).toBe(isExpected);
+  [300, 37, true],
+  [300, 600, false],
+  [300, 3700, true],
+  [2500, 250, true],
+  [300, 0, false],
+])('judges a seabream of %d mm and %d g as implausible: %s', (lengthMm, weightGrams, isExpected) => {
+  expect(isSizeImplausible(SEABREAM, { lengthMm, weightGrams })).toBe(isExpected);
 });

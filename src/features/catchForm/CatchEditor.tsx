@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { FormProvider, type FieldErrors } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
 import { useI18n } from '../../i18n/I18nContext';
@@ -11,11 +11,12 @@ import { DiscardGuard } from '../../ui/DiscardGuard';
 import { Notice } from '../../ui/Notice';
 import { ScreenFooter } from '../../ui/ScreenFooter';
 import { ScreenScroll } from '../../ui/ScreenScroll';
+import { useDeleteCatch } from '../catches/useDeleteCatch';
 import { DraftFindings } from './DraftFindings';
 import { FishFields } from './FishFields';
 import { NoteField } from './NoteField';
 import { SpotField } from './SpotField';
-import { TimeFields } from './TimeFields';
+import { TimeFields, type PickerMode } from './TimeFields';
 import { useCatchForm } from './useCatchForm';
 
 interface CatchEditorProps {
@@ -27,9 +28,12 @@ interface CatchEditorProps {
 export function CatchEditor({ defaultValues, original, onSaved }: CatchEditorProps): ReactElement {
   const { t } = useI18n();
   const { haptics } = useServices();
-  const { form, draft, saveCatch } = useCatchForm(defaultValues, original);
+  const { form, buildDraft, saveCatch } = useCatchForm(defaultValues, original);
+  const deleteCatch = useDeleteCatch();
+  const draft = buildDraft(null);
   const { isDirty, isSubmitting, errors } = form.formState;
   const [isNoteFocused, setIsNoteFocused] = useState(false);
+  const [pickerMode, setPickerMode] = useState<PickerMode>(null);
   const scroll = useRef<ScrollView>(null);
 
   async function saveValues(values: CatchFormValues): Promise<void> {
@@ -39,6 +43,11 @@ export function CatchEditor({ defaultValues, original, onSaved }: CatchEditorPro
       haptics.play('error');
       form.setError('root', { type: 'write_failed' });
     }
+  }
+
+  function openTimePicker(): void {
+    Keyboard.dismiss();
+    setPickerMode('time');
   }
 
   function revealErrors({ speciesId, lengthText, weightText }: FieldErrors<CatchFormValues>): void {
@@ -52,10 +61,19 @@ export function CatchEditor({ defaultValues, original, onSaved }: CatchEditorPro
       {/* The keyboard shrinks the scroll view, which would hide the note at its end. */}
       <ScreenScroll ref={scroll} onLayout={() => isNoteFocused && scroll.current?.scrollToEnd()}>
         <FishFields draft={draft} />
-        {draft.speciesId !== '' && <DraftFindings draft={draft} />}
+        {draft.speciesId !== '' && <DraftFindings buildDraft={buildDraft} onSetTime={openTimePicker} />}
         <SpotField chosenLocation={draft} />
-        <TimeFields />
+        <TimeFields pickerMode={pickerMode} onPickerModeChange={setPickerMode} />
         <NoteField onFocusChange={setIsNoteFocused} />
+        {original && (
+          <Button
+            isCompact
+            variant="text"
+            icon="trash-can-outline"
+            label={t('catchForm.delete')}
+            onPress={() => deleteCatch(original)}
+          />
+        )}
       </ScreenScroll>
       <ScreenFooter>
         {errors.root && <Notice tone="poor" title={t('common.saveFailed')} />}

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { findSpecies } from '../../data/species/speciesCatalog';
 import { useI18n } from '../../i18n/I18nContext';
-import type { CatchInput } from '../../lib/catches/catch';
+import { isProhibited, type CatchInput } from '../../lib/catches/catch';
 import type { CatchWarning } from '../../lib/catches/catchWarnings';
 import { Notice } from '../../ui/Notice';
 import { getVerdictAppearance, WARNING_APPEARANCES } from '../catches/catchAppearance';
@@ -10,15 +10,23 @@ import { getVerdictAppearance, WARNING_APPEARANCES } from '../catches/catchAppea
 interface CatchFindingsProps {
   record: CatchInput;
   warnings: readonly CatchWarning[];
+  renderAction?: (warning: CatchWarning) => ReactNode;
 }
 
 /** Warnings and protection show once there is a species, and the size verdict once there is a length. */
-export function CatchFindings({ record, warnings }: CatchFindingsProps): ReactElement {
-  const { t, formatMinimumLength } = useI18n();
+export function CatchFindings({ record, warnings, renderAction }: CatchFindingsProps): ReactElement {
+  const { t, language, formatMinimumLength } = useI18n();
   const { speciesId, sizeVerdict, minSizeMm, lengthMm } = record;
   const species = findSpecies(speciesId);
   const verdictAppearance =
     (lengthMm > 0 || sizeVerdict === 'protected') && getVerdictAppearance(sizeVerdict, warnings);
+  const verdictNotice = verdictAppearance && (
+    <Notice
+      {...verdictAppearance}
+      title={t(`log.verdict.${sizeVerdict}`)}
+      body={t(`catchForm.findings.${sizeVerdict}`, { minimum: formatMinimumLength(minSizeMm ?? 0) })}
+    />
+  );
 
   return (
     <>
@@ -30,20 +38,20 @@ export function CatchFindings({ record, warnings }: CatchFindingsProps): ReactEl
           body={t('catchForm.findings.poisonous')}
         />
       )}
+      {isProhibited(record) && verdictNotice}
       {warnings.map((warning) => (
         <Notice
           key={warning}
           {...WARNING_APPEARANCES[warning]}
           title={t(`log.warning.${warning}`)}
           body={t(`catchForm.findings.${warning}`, { count: species?.dailyBagLimit?.count ?? 0 })}
-        />
+        >
+          {renderAction?.(warning)}
+        </Notice>
       ))}
-      {verdictAppearance && (
-        <Notice
-          {...verdictAppearance}
-          title={t(`log.verdict.${sizeVerdict}`)}
-          body={t(`catchForm.findings.${sizeVerdict}`, { minimum: formatMinimumLength(minSizeMm ?? 0) })}
-        />
+      {!isProhibited(record) && verdictNotice}
+      {species?.ruleNote && !species.isProtected && (
+        <Notice tone="fair" title={t('species.rules.note')} body={species.ruleNote[language]} />
       )}
     </>
   );

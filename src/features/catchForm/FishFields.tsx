@@ -6,7 +6,7 @@ import { findSpecies } from '../../data/species/speciesCatalog';
 import { useI18n } from '../../i18n/I18nContext';
 import type { CatchInput } from '../../lib/catches/catch';
 import type { CatchFormValues } from '../../lib/catches/catchForm';
-import { estimateWeightGrams, isWeightImplausible } from '../../lib/catches/weightEstimate';
+import { estimateWeightGrams } from '../../lib/catches/weightEstimate';
 import { Button } from '../../ui/Button';
 import { ColumnRow } from '../../ui/ColumnRow';
 import { MeasureField } from './MeasureField';
@@ -32,13 +32,6 @@ export function FishFields({ draft }: { draft: CatchInput }): ReactElement {
     Keyboard.dismiss();
   }
 
-  function getWeightHint(): string | undefined {
-    if (weightGrams === 0) return undefined;
-    if (isWeightEstimated) return t('catchForm.estimatedHint');
-    if (estimatedGrams === null || !isWeightImplausible(weightGrams, estimatedGrams)) return undefined;
-    return t('catchForm.implausibleHint', { weight: formatWeight(estimatedGrams) });
-  }
-
   return (
     <>
       <SpeciesField onSelect={updateEstimate} />
@@ -57,7 +50,7 @@ export function FishFields({ draft }: { draft: CatchInput }): ReactElement {
         <MeasureField
           name="weightText"
           label={t('catchForm.weight')}
-          hint={getWeightHint()}
+          hint={isWeightEstimated && weightGrams > 0 ? t('catchForm.estimatedHint') : undefined}
           onEdit={() => setValue('isWeightEstimated', false)}
         />
       </ColumnRow>

@@ -1,15 +1,16 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { RULE_PARAMS } from '../../data/ruleParams';
 import { findSpecies } from '../../data/species/speciesCatalog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useI18n } from '../../i18n/I18nContext';
-import { assessCatch } from '../../lib/catches/assessCatch';
+import { assessCatch, type CatchOutcome } from '../../lib/catches/assessCatch';
 import type { Catch } from '../../lib/catches/catch';
+import type { HapticPattern } from '../../services/Haptics';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -18,39 +19,44 @@ import { ScreenFooter } from '../../ui/ScreenFooter';
 import { ScreenScroll } from '../../ui/ScreenScroll';
 import { formatCatchWeight, getSpeciesName } from '../catches/catchLabels';
 import { LimitTracker } from '../catches/LimitTracker';
+import { useCatchRuleData } from '../catches/useCatchRuleData';
 import { SpeciesThumbnail } from '../species/SpeciesThumbnail';
 import { CatchFindings } from './CatchFindings';
 
-/** The buttons replace Save, so the second tap of a double tap would dismiss the verdict unread. */
-const DOUBLE_TAP_INTERVAL_MS = 400;
+const OUTCOME_HAPTICS: Record<CatchOutcome, HapticPattern> = {
+  clear: 'success',
+  unconfirmed: 'selection',
+  flagged: 'error',
+};
 const THUMBNAIL_WIDTH = 200;
 
 interface SavedCatchProps {
   record: Catch;
+  onEdit: () => void;
   onAddAnother: (() => void) | undefined;
 }
 
-export function SavedCatch({ record, onAddAnother }: SavedCatchProps): ReactElement {
+export function SavedCatch({ record, onEdit, onAddAnother }: SavedCatchProps): ReactElement {
   const i18n = useI18n();
   const { t } = i18n;
   const { haptics } = useServices();
   const navigation = useAppNavigation();
   const log = useStore(useStores().catchLog);
-  const { warnings, isWithinLimit, isAllClear } = assessCatch(
+  const ruleData = useCatchRuleData();
+  const { warnings, isWithinLimit, outcome } = assessCatch(
     record,
     findSpecies(record.speciesId),
     log,
-    RULE_PARAMS,
+    ruleData,
   );
-  const [areButtonsDisabled, setAreButtonsDisabled] = useState(true);
+  // The buttons replace Save, so the second tap of a double tap would dismiss the verdict unread.
+  const areButtonsDisabled = useDoubleTapGuard();
   const tracker = <LimitTracker timeMs={record.caughtAtMs} />;
 
   useEffect(() => {
-    haptics.play(isAllClear ? 'success' : 'error');
+    haptics.play(OUTCOME_HAPTICS[outcome]);
     AccessibilityInfo.announceForAccessibility(t('catchForm.savedTitle'));
-    const timeout = setTimeout(() => setAreButtonsDisabled(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timeout);
-  }, [haptics, isAllClear, t]);
+  }, [haptics, outcome, t]);
 
   return (
     <>
@@ -69,6 +75,15 @@ export function SavedCatch({ record, onAddAnother }: SavedCatchProps): ReactElem
         </View>
         {!isWithinLimit && tracker}
         <CatchFindings record={record} warnings={warnings} />
+        {outcome !== 'clear' && (
+          <Button
+            isCompact
+            variant="text"
+            icon="pencil-outline"
+            label={t('catchForm.editTitle')}
+            onPress={onEdit}
+          />
+        )}
         {isWithinLimit && tracker}
       </ScreenScroll>
       <ScreenFooter>

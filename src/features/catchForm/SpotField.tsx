@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useStore } from 'zustand';
 
 import { useLocationWatch } from '../../hooks/useLocationWatch';
@@ -9,13 +9,20 @@ import { useSpots } from '../../hooks/useSpots';
 import { useStores } from '../../hooks/useStores';
 import { useI18n } from '../../i18n/I18nContext';
 import { NEAREST_SPOT_ID, type CatchFormValues } from '../../lib/catches/catchForm';
-import { findNearestLocation, getSpotName, type CatchLocation } from '../../lib/catches/catchLocation';
+import {
+  findNearestLocation,
+  getSpotName,
+  isCaughtToday,
+  type CatchLocation,
+} from '../../lib/catches/catchLocation';
 import { SelectField } from '../../ui/SelectField';
 import { SpotPicker } from './SpotPicker';
 
 export function SpotField({ chosenLocation }: { chosenLocation: CatchLocation }): ReactElement {
   const { t, nameLanguage } = useI18n();
   const { field } = useController<CatchFormValues, 'spotId'>({ name: 'spotId' });
+  const { setValue } = useFormContext<CatchFormValues>();
+  const caughtAtMs = useWatch<CatchFormValues, 'caughtAtMs'>({ name: 'caughtAtMs' });
   const { location } = useStores();
   const showToast = useShowToast();
   const spots = useSpots();
@@ -29,12 +36,13 @@ export function SpotField({ chosenLocation }: { chosenLocation: CatchLocation })
   );
   const hasFix = useStore(location, ({ fix }) => fix !== null);
   const nearestName = useStore(location, ({ fix }) =>
-    getSpotName(findNearestLocation(spots, fix, nowMs, false), spots, nameLanguage),
+    getSpotName(findNearestLocation(spots, fix, nowMs, caughtAtMs), spots, nameLanguage),
   );
   const usesNearest = field.value === NEAREST_SPOT_ID;
   const spotName = usesNearest ? nearestName : getSpotName(chosenLocation, spots, nameLanguage);
 
   function describeMissingNearest(): string {
+    if (!isCaughtToday(caughtAtMs, nowMs)) return t('catchForm.nearestOnlyToday');
     if (lacksAccess) return t('catchForm.enableLocation');
     return t(hasFix ? 'catchForm.noNearbySpot' : 'catchForm.findingPosition');
   }
@@ -42,6 +50,7 @@ export function SpotField({ chosenLocation }: { chosenLocation: CatchLocation })
   function selectSpot(spotId: string | null): void {
     setIsPickerOpen(false);
     field.onChange(spotId);
+    setValue('omitsPosition', false);
     if (spotId === NEAREST_SPOT_ID && lacksAccess) {
       location
         .getState()

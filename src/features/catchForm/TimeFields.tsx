@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useNowMs } from '../../hooks/useNowMs';
@@ -11,11 +11,17 @@ import { usePlatformComponents } from '../platform/PlatformComponents';
 
 const EARLIEST_CATCH_MS = Date.UTC(1980, 0, 1);
 
-export function TimeFields(): ReactElement {
+export type PickerMode = 'date' | 'time' | null;
+
+interface TimeFieldsProps {
+  pickerMode: PickerMode;
+  onPickerModeChange: (pickerMode: PickerMode) => void;
+}
+
+export function TimeFields({ pickerMode, onPickerModeChange }: TimeFieldsProps): ReactElement {
   const { t, formatDate } = useI18n();
   const { DateTimePicker } = usePlatformComponents();
   const { field, fieldState } = useController<CatchFormValues, 'caughtAtMs'>({ name: 'caughtAtMs' });
-  const [pickerMode, setPickerMode] = useState<'date' | 'time' | null>(null);
   const nowMs = useNowMs();
   const timeMs = field.value ?? nowMs;
 
@@ -28,14 +34,14 @@ export function TimeFields(): ReactElement {
             getDayKey(timeMs) === getDayKey(nowMs) ? t('common.today') : formatDate(timeMs, 'd MMM yyyy')
           }
           leading="calendar-blank-outline"
-          onPress={() => setPickerMode('date')}
+          onPress={() => onPickerModeChange('date')}
         />
         <SelectField
           label={t('catchForm.time')}
           value={field.value === null ? t('catchForm.now') : formatClockTime(timeMs)}
           leading="clock-outline"
           error={fieldState.error && t('catchForm.errors.inFuture')}
-          onPress={() => setPickerMode('time')}
+          onPress={() => onPickerModeChange('time')}
         />
       </ColumnRow>
       {pickerMode && (
@@ -46,10 +52,10 @@ export function TimeFields(): ReactElement {
           // The time is not clamped, because the user may set it before moving the date back.
           maximumMs={pickerMode === 'date' ? nowMs : undefined}
           onConfirm={(pickedTimeMs) => {
-            setPickerMode(null);
+            onPickerModeChange(null);
             field.onChange(pickedTimeMs);
           }}
-          onCancel={() => setPickerMode(null)}
+          onCancel={() => onPickerModeChange(null)}
         />
       )}
     </>

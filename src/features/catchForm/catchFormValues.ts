@@ -20,6 +20,7 @@ export function toCatchFormValues(record: Catch, i18n: Localizer): CatchFormValu
     weightText: formatMeasureText(WEIGHT_MEASURE, record.weightGrams, i18n),
     isWeightEstimated,
     spotId,
+    omitsPosition: false,
     caughtAtMs,
     note,
   };

@@ -17,11 +17,12 @@ import {
   NEAREST_SPOT_ID,
   type CatchFormValues,
 } from '../../lib/catches/catchForm';
+import type { LocationFix } from '../../lib/geo/locationFix';
 
 interface CatchForm {
   form: UseFormReturn<CatchFormValues>;
-  /** What the form would save now, except that it has no GPS location. */
-  draft: CatchInput;
+  /** What the form would save now. `fix` is a parameter so that a new fix does not render the whole form. */
+  buildDraft(fix: LocationFix | null): CatchInput;
   saveCatch(values: CatchFormValues): Promise<Catch>;
 }
 
@@ -48,7 +49,7 @@ export function useCatchForm(defaultValues: CatchFormValues, original: Catch | u
   const context = { id, original, units, spots, findSpecies };
   return {
     form,
-    draft: buildCatchInput(values, { ...context, nowMs, fix: null }),
+    buildDraft: (fix) => buildCatchInput(values, { ...context, nowMs, fix }),
     saveCatch: (validValues) =>
       saveCatch(
         buildCatchInput(validValues, { ...context, nowMs: clock.getNowMs(), fix: location.getState().fix }),

@@ -15,7 +15,7 @@ import { AppText } from '../../ui/AppText';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
 import { CatchRowLayout } from './CatchRowLayout';
-import { useCatchBadges, type CatchBadge } from './useCatchBadges';
+import { useCatchBadges } from './useCatchBadges';
 import { useDeleteCatch } from './useDeleteCatch';
 
 interface SwipeActionProps {
@@ -54,8 +54,7 @@ export const CatchRow = memo(function CatchRow({
   const navigation = useAppNavigation();
   const deleteCatch = useDeleteCatch();
   const styles = useStyles();
-  const statusBadges = useCatchBadges(record);
-  const extraFishBadges: CatchBadge[] = isExtraFish ? [{ tone: 'accent', label: t('log.extraFish') }] : [];
+  const badges = useCatchBadges(record, isExtraFish);
   const swipeable = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useRecyclingState(false, [record.id]);
 
@@ -90,7 +89,7 @@ export const CatchRow = memo(function CatchRow({
           <CatchRowLayout
             record={record}
             details={[formatClockTime(record.caughtAtMs), spotName]}
-            badges={[...statusBadges, ...extraFishBadges]}
+            badges={badges}
             note={record.note}
           />
         </Touchable>

@@ -6,7 +6,7 @@ import { RULE_PARAMS } from '../../data/ruleParams';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useStores } from '../../hooks/useStores';
 import { useI18n } from '../../i18n/I18nContext';
-import { computeDailyLimit } from '../../lib/catches/dailyLimit';
+import { computeCatchLimit, computeDailyLimit } from '../../lib/catches/dailyLimit';
 import { getDayKey } from '../../lib/time/cyprusTime';
 import { convertWeight } from '../../lib/units/quantity';
 import { usePalette } from '../../theme/ThemeContext';
@@ -19,14 +19,15 @@ import { getSpeciesName } from './catchLabels';
 import { LimitBar } from './LimitBar';
 import { RollingLimitNotice } from './RollingLimitNotice';
 
-/** The daily limit on the day of `timeMs`, which defaults to now. */
+/** The daily limit for a catch made at `timeMs`, or else the limit now. */
 export function LimitTracker({ timeMs }: { timeMs?: number }): ReactElement {
   const i18n = useI18n();
   const { t, formatWeight } = i18n;
   const palette = usePalette();
   const nowMs = useNowMs();
   const { catches, unreadablePages } = useStore(useStores().catchLog);
-  const limit = computeDailyLimit(catches, unreadablePages, timeMs ?? nowMs, RULE_PARAMS);
+  const computeLimit = timeMs === undefined ? computeDailyLimit : computeCatchLimit;
+  const limit = computeLimit(catches, unreadablePages, timeMs ?? nowMs, RULE_PARAMS);
   const { status, countedGrams, limitGrams, remainingGrams, totalGrams, catchCount, exemptCatches } =
     limit.day;
 

@@ -30,6 +30,10 @@ export const WARNING_APPEARANCES: Record<CatchWarning, StatusAppearance> = {
   bag_limit: { tone: 'poor', icon: 'alert' },
   spearing_unconfirmed: { tone: 'fair', icon: 'alert-outline' },
   unlisted_species: { tone: 'fair', icon: 'help-circle-outline' },
+  implausible_size: { tone: 'fair', icon: 'ruler' },
+  closed_zone: { tone: 'fair', icon: 'map-marker-alert-outline' },
+  outside_hours: { tone: 'fair', icon: 'weather-night' },
+  time_unconfirmed: { tone: 'neutral', icon: 'weather-night' },
 };
 
 /** A catch with a warning is never green. `null`: whether the species has a minimum size is unknown. */

@@ -1,16 +1,19 @@
-import type { RuleParams } from '../rules/ruleParams';
 import type { Species } from '../species/species';
 import { isProhibited, type Catch } from './catch';
 import type { CatchList } from './catchList';
 import { listDraftWarnings, type CatchWarning } from './catchWarnings';
-import { computeDailyLimit, type DailyLimit } from './dailyLimit';
+import { computeCatchLimit, type DailyLimit } from './dailyLimit';
+import { listTimeAndZoneWarnings, type CatchRuleData } from './timeAndZoneWarnings';
+import { isSizeImplausible } from './weightEstimate';
+
+/** `clear`: every check passes. `unconfirmed`: none fails, but one needs a fact that only the user has. */
+export type CatchOutcome = 'clear' | 'unconfirmed' | 'flagged';
 
 export interface CatchAssessment {
   warnings: CatchWarning[];
   limit: DailyLimit;
   isWithinLimit: boolean;
-  /** Every check has a known result, and none of them fails. */
-  isAllClear: boolean;
+  outcome: CatchOutcome;
 }
 
 /** Applies every rule to a catch that is being saved. `log` includes it. */
@@ -18,17 +21,23 @@ export function assessCatch(
   record: Catch,
   species: Species | undefined,
   log: { catches: CatchList; unreadablePages: readonly { monthKey: string }[] },
-  rules: RuleParams,
+  ruleData: CatchRuleData,
 ): CatchAssessment {
-  const warnings = listDraftWarnings(record, species, log.catches);
-  const limit = computeDailyLimit(log.catches, log.unreadablePages, record.caughtAtMs, rules);
+  const warnings = [
+    ...listDraftWarnings(record, species, log.catches),
+    ...listTimeAndZoneWarnings(record, ruleData),
+  ];
+  if (isSizeImplausible(species, record)) warnings.unshift('implausible_size');
+  const limit = computeCatchLimit(log.catches, log.unreadablePages, record.caughtAtMs, ruleData.rules);
   const isWithinLimit = [limit.day, limit.last24Hours].every(
     ({ status }) => status === 'within' || status === 'reached',
   );
-  return {
-    warnings,
-    limit,
-    isWithinLimit,
-    isAllClear: isWithinLimit && warnings.length === 0 && !isProhibited(record),
-  };
+
+  function classifyOutcome(): CatchOutcome {
+    const hasFailedCheck = warnings.some((warning) => warning !== 'time_unconfirmed');
+    if (hasFailedCheck || !isWithinLimit || isProhibited(record)) return 'flagged';
+    return warnings.length > 0 || species?.ruleNote ? 'unconfirmed' : 'clear';
+  }
+
+  return { warnings, limit, isWithinLimit, outcome: classifyOutcome() };
 }

@@ -68,7 +68,7 @@ export type SizeVerdict = Catch['sizeVerdict'];
 /** A catch before the repository assigns its timestamps. */
 export type CatchInput = Omit<Catch, 'createdAtMs' | 'updatedAtMs'>;
 
-export function isProhibited({ sizeVerdict }: Catch): boolean {
+export function isProhibited({ sizeVerdict }: CatchInput): boolean {
   return sizeVerdict === 'protected' || sizeVerdict === 'undersize';
 }
 

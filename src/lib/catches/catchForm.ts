@@ -18,6 +18,8 @@ export interface CatchFormValues {
   weightText: string;
   isWeightEstimated: boolean;
   spotId: string | null;
+  /** The user has said that the fish was not caught at the position that would be stored. */
+  omitsPosition: boolean;
   /** `null` means the moment of saving. */
   caughtAtMs: number | null;
   note: string;
@@ -29,6 +31,7 @@ export const EMPTY_CATCH_FORM: CatchFormValues = {
   weightText: '',
   isWeightEstimated: false,
   spotId: NEAREST_SPOT_ID,
+  omitsPosition: false,
   caughtAtMs: null,
   note: '',
 };
@@ -63,6 +66,7 @@ export function createCatchFormSchema({
     weightText: createMeasureSchema(WEIGHT_MEASURE, original?.weightGrams),
     isWeightEstimated: z.boolean(),
     spotId: z.string().nullable(),
+    omitsPosition: z.boolean(),
     caughtAtMs: z.number().max(nowMs, 'in_future').nullable(),
     note: z.string().trim().max(MAX_NOTE_LENGTH, 'too_long'),
   });
@@ -72,7 +76,7 @@ function resolveLocation({ spotId, caughtAtMs }: CatchFormValues, context: Catch
   const { original, spots, fix, nowMs } = context;
   if (original?.spotId === spotId)
     return { spotId, spotName: original.spotName, position: original.position };
-  if (spotId === NEAREST_SPOT_ID) return findNearestLocation(spots, fix, nowMs, caughtAtMs === null);
+  if (spotId === NEAREST_SPOT_ID) return findNearestLocation(spots, fix, nowMs, caughtAtMs);
   const spot = spots.find(({ id }) => id === spotId);
   return spot ? getSpotLocation(spot) : NO_LOCATION;
 }
@@ -92,6 +96,7 @@ export function buildCatchInput(values: CatchFormValues, context: CatchFormConte
     isWeightEstimated,
     ...(species ? checkSize(species, lengthMm) : recheckSize(storedCheck, lengthMm)),
     ...resolveLocation(values, context),
+    ...(values.omitsPosition && { position: null }),
     note: values.note.trim(),
     caughtAtMs: values.caughtAtMs ?? nowMs,
   };

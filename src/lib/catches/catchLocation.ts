@@ -5,6 +5,7 @@ import { findNearest, getDistanceM } from '../geo/distance';
 import type { LocationFix } from '../geo/locationFix';
 import type { Spot } from '../spots/spot';
 import type { Language } from '../text/localizedText';
+import { getDayKey } from '../time/cyprusTime';
 import type { Catch } from './catch';
 
 const MAX_FIX_AGE_MS = 10 * millisecondsInMinute;
@@ -23,22 +24,30 @@ function roundPosition({ lat, lon }: Coordinates): Coordinates {
   };
 }
 
+export function isCaughtToday(caughtAtMs: number | null, nowMs: number): boolean {
+  return caughtAtMs === null || getDayKey(caughtAtMs) === getDayKey(nowMs);
+}
+
 export function getSpotLocation(spot: Spot): CatchLocation {
   return { spotId: spot.id, spotName: spot.name, position: roundPosition(spot) };
 }
 
-/** The nearest spot, if a recent fix is near one. An accurate fix is kept as the position of a catch made now. */
+/**
+ * The nearest spot, for a catch of today, if a recent fix is near one. The spot is a guess, so only an
+ * accurate fix gives a position, and only when `caughtAtMs` is `null`, which means now.
+ */
 export function findNearestLocation(
   spots: readonly Spot[],
   fix: LocationFix | null,
   nowMs: number,
-  isCaughtNow: boolean,
+  caughtAtMs: number | null,
 ): CatchLocation {
+  if (!isCaughtToday(caughtAtMs, nowMs)) return NO_LOCATION;
   if (!fix || fix.accuracyM === null || nowMs - fix.timeMs > MAX_FIX_AGE_MS) return NO_LOCATION;
   const spot = findNearest(spots, fix);
   if (getDistanceM(spot, fix) + fix.accuracyM > MAX_SPOT_DISTANCE_M) return NO_LOCATION;
-  const usesFix = isCaughtNow && fix.accuracyM <= MAX_POSITION_ACCURACY_M;
-  return { ...getSpotLocation(spot), position: roundPosition(usesFix ? fix : spot) };
+  const usesFix = caughtAtMs === null && fix.accuracyM <= MAX_POSITION_ACCURACY_M;
+  return { ...getSpotLocation(spot), position: usesFix ? roundPosition(fix) : null };
 }
 
 /** The spot's current name, or the stored copy once the spot no longer exists. */

@@ -2,11 +2,24 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Species } from '../species/species';
 import { isInSeason } from '../time/season';
-import type { Catch } from './catch';
+import { isProhibited, type Catch } from './catch';
 import { compareCatches, selectCatchesBetween, type CatchList } from './catchList';
 
 /** A reason, besides the size verdict, why a catch is not known to be legal. */
-export type CatchWarning = 'closed_season' | 'bag_limit' | 'spearing_unconfirmed' | 'unlisted_species';
+export type CatchWarning =
+  | 'closed_season'
+  | 'bag_limit'
+  | 'spearing_unconfirmed'
+  | 'unlisted_species'
+  | 'implausible_size'
+  | 'closed_zone'
+  | 'outside_hours'
+  | 'time_unconfirmed';
+
+/** Whether the rules of the species forbid keeping the catch. */
+export function isForbiddenToKeep(record: Catch, warnings: readonly CatchWarning[]): boolean {
+  return isProhibited(record) || warnings.includes('closed_season') || warnings.includes('bag_limit');
+}
 
 /** Whether the 24 hours before `record` already hold the allowed number of its species. */
 function exceedsBagLimit(record: Catch, { dailyBagLimit }: Species, catches: CatchList): boolean {

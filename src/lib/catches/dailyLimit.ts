@@ -56,6 +56,16 @@ export function computeLimitUsage(catches: CatchList, rules: RuleParams): LimitU
   };
 }
 
+/** The start of the 24 hours that end with the minute of `timeMs`. */
+function getWindowStartMs(timeMs: number): number {
+  return (Math.floor(timeMs / millisecondsInMinute) + 1) * millisecondsInMinute - millisecondsInDay;
+}
+
+function selectWindowCatches(catches: CatchList, timeMs: number): CatchList {
+  const startMs = getWindowStartMs(timeMs);
+  return selectCatchesBetween(catches, startMs, startMs + millisecondsInDay);
+}
+
 /** The limit on the Cyprus day of `timeMs`, and in the 24 hours that end with the minute of `timeMs`. */
 export function computeDailyLimit(
   catches: CatchList,
@@ -71,10 +81,31 @@ export function computeDailyLimit(
     return isIncomplete && usage.status !== 'exceeded' ? { ...usage, status: 'unknown' } : usage;
   }
 
-  const windowEndMs = (Math.floor(timeMs / millisecondsInMinute) + 1) * millisecondsInMinute;
-  const windowStartMs = windowEndMs - millisecondsInDay;
   return {
     day: computeUsageSince(getDayStartMs(timeMs), selectDayCatches(catches, timeMs)),
-    last24Hours: computeUsageSince(windowStartMs, selectCatchesBetween(catches, windowStartMs, windowEndMs)),
+    last24Hours: computeUsageSince(getWindowStartMs(timeMs), selectWindowCatches(catches, timeMs)),
   };
+}
+
+/** Like `computeDailyLimit`, but `last24Hours` is a later window if a backdated catch is part of an excess in it. */
+export function computeCatchLimit(
+  catches: CatchList,
+  unreadablePages: readonly { monthKey: string }[],
+  caughtAtMs: number,
+  rules: RuleParams,
+): DailyLimit {
+  const limit = computeDailyLimit(catches, unreadablePages, caughtAtMs, rules);
+  if (limit.last24Hours.status === 'exceeded') return limit;
+  for (const laterCatch of selectCatchesBetween(catches, caughtAtMs + 1, caughtAtMs + millisecondsInDay)) {
+    if (getWindowStartMs(laterCatch.caughtAtMs) > caughtAtMs) continue;
+    const usage = computeLimitUsage(selectWindowCatches(catches, laterCatch.caughtAtMs), rules);
+    if (usage.status === 'exceeded') return { ...limit, last24Hours: usage };
+  }
+  return limit;
+}
+
+/** Whether the 24 hours up to `timeMs` exceed the limit although its calendar day does not. */
+export function exceedsOnlyRollingLimit(catches: CatchList, timeMs: number, rules: RuleParams): boolean {
+  const { day, last24Hours } = computeDailyLimit(catches, [], timeMs, rules);
+  return last24Hours.status === 'exceeded' && day.status !== 'exceeded';
 }
