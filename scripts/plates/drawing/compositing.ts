@@ -1,12 +1,19 @@
 import type { Point } from './geometry';
 import { CANVAS, createElement, createId, formatPath, type Markup } from './svg';
 
-export function clipLayers(polygon: readonly Point[], layers: readonly Markup[]): Markup {
+export function clipLayersToUnion(
+  polygons: readonly (readonly Point[])[],
+  layers: readonly Markup[],
+): Markup {
   const id = createId();
+  const paths = polygons.map((polygon) => createElement('path', { d: `${formatPath(polygon)}Z` }));
   return (
-    createElement('clipPath', { id }, [createElement('path', { d: `${formatPath(polygon)}Z` })]) +
-    createElement('g', { 'clip-path': `url(#${id})` }, layers)
+    createElement('clipPath', { id }, paths) + createElement('g', { 'clip-path': `url(#${id})` }, layers)
   );
+}
+
+export function clipLayers(polygon: readonly Point[], layers: readonly Markup[]): Markup {
+  return clipLayersToUnion([polygon], layers);
 }
 
 /** Makes `layers` transparent where `mask` is painted black. A blurred or graded mask fades them. */

@@ -8,7 +8,7 @@ const BANDED_SPINES = { colors: ['#63346f', '#e8dabc'], edgeColor: '#4a2a4c', hi
 
 export const plate = createUrchinPlate({
   bodyRadius: 92,
-  skin: { color: '#3e2028', shadowColor: SHADOW_COLOR, gloss: 0.16 },
+  skin: { color: '#3e2028', shadowColor: SHADOW_COLOR, gloss: 0.01, heightScale: 0.6 },
   tubercles: {
     count: 420,
     radius: 2.5,

@@ -3,7 +3,7 @@ import { createGastropodPlate } from '../animals/gastropods/createGastropodPlate
 import type { Whorl, WhorlStyle } from '../animals/gastropods/whorl';
 
 const STYLE: WhorlStyle = {
-  material: { color: '#dcb98c', shadowColor: '#48240f', gloss: 0.36 },
+  material: { color: '#dcb98c', shadowColor: '#48240f', gloss: 0.11 },
   mottling: { color: '#a25e2e', opacity: 0.6, wavelength: 83 },
   darkCrescentColor: '#552812',
   paleCrescentColor: '#f9efdb',
@@ -54,13 +54,13 @@ const APERTURE: Aperture = {
   innerLip: {
     path: '54,354 130,360 210,356 320,330 430,344 530,408 620,490',
     widths: [14, 54, 70, 62, 50, 40, 14],
-    material: { color: '#3e1a0c', shadowColor: '#3a1a0a', gloss: 0.35 },
+    material: { color: '#3e1a0c', shadowColor: '#3a1a0a', gloss: 0.1 },
     ridgeCount: 42,
   },
   outerLip: {
     path: '50,362 76,392 116,414 164,486 246,566 364,606 486,598 580,552 630,496',
     widths: [8, 32, 44, 48, 48, 44, 18],
-    material: { color: '#ecd2ac', shadowColor: '#84481f', gloss: 0.35 },
+    material: { color: '#ecd2ac', shadowColor: '#84481f', gloss: 0.1 },
     ridgeCount: 13,
   },
   interiorColor: {

@@ -68,7 +68,7 @@ function drawAnalCone(getPoint: BodyProjection): Markup[] {
 
 export const plate = createUrchinPlate({
   bodyRadius: 96,
-  skin: { color: '#252030', shadowColor: '#060509', gloss: 0.24 },
+  skin: { color: '#252030', shadowColor: '#060509', gloss: 0.01, heightScale: 0.6 },
   tubercles: {
     count: 420,
     radius: 2.4,

@@ -4,7 +4,7 @@ export const plate = createBristleWormPlate({
   path: '84,352 170,262 290,214 410,256 490,380 580,500 710,536 826,466 890,344 970,262 1064,258 1126,330 1134,420',
   widths: [58, 98, 108, 112, 112, 110, 104, 96, 84, 64, 20],
   segmentCount: 66,
-  skin: { color: '#66603a', shadowColor: '#22160c', gloss: 0.3, bump: { frequency: 0.2, height: 0.8 } },
+  skin: { color: '#66603a', shadowColor: '#22160c', gloss: 0.09, grainOpacity: 0.12 },
   mottling: { color: '#83402a', opacity: 0.6, wavelength: 125 },
   segmentLineColor: '#eee2a8',
   flankColor: '#b8562e',
@@ -40,5 +40,5 @@ export const plate = createBristleWormPlate({
       edgeColor: '#64100a',
     },
   ],
-  caruncle: { color: '#c04424', shadowColor: '#64140c', gloss: 0.25 },
+  caruncle: { color: '#c04424', shadowColor: '#64140c', gloss: 0.07 },
 });

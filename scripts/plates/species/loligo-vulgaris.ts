@@ -8,7 +8,6 @@ export const plate = createDecapodiformPlate({
   mantle: {
     outline:
       '506,375 506,375 522,350 523,320 532,310 600,304 720,305 850,320 980,344 1100,362 1164,371 1164,379 1100,388 980,406 850,430 720,445 600,446 532,440 523,430 522,400',
-    reliefRadius: 24,
     markings: [
       { kind: 'band', depthRange: [0.27, 0.73], color: '#ab5634', opacity: 0.55, blur: 12 },
       { kind: 'ellipse', center: [720, 378], radius: [120, 22], color: '#7c4444', opacity: 0.3, blur: 12 },
@@ -38,7 +37,7 @@ export const plate = createDecapodiformPlate({
     },
   ],
   finStyle: {
-    material: { color: '#e8d5c9', shadowColor: '#84483e', gloss: 0.1 },
+    material: { color: '#e8d5c9', shadowColor: '#84483e', gloss: 0.03 },
     baseColor: '#b97c62',
     marginColor: '#f7e8df',
     foldOpacity: 0.22,
@@ -92,7 +91,7 @@ export const plate = createDecapodiformPlate({
     { path: '436,410 378,442 328,492 270,530 204,540', widths: ARM_WIDTHS, rollDeg: [-100, -70] },
   ],
   armStripes: { offsets: [0], color: '#ab5634', width: 8, blur: 2.5 },
-  skin: { color: '#ead5c6', shadowColor: '#6e3832', gloss: 0.4 },
+  skin: { color: '#ead5c6', shadowColor: '#6e3832', gloss: 0.12 },
   mottling: { color: '#cf7a5c', opacity: 0.4, wavelength: 29 },
   chromatophores: [
     { count: 3000, radius: 1.05, color: '#b04e32', opacity: 0.7 },

@@ -64,7 +64,7 @@ export const plate = createOctopusPlate({
       rollDeg: [0, 0, 5, -10, -45, -70, -80],
     },
   ],
-  skin: { color: '#9e6344', shadowColor: SHADOW_COLOR, gloss: 0.2, bump: { frequency: 0.11, height: 3 } },
+  skin: { color: '#9e6344', shadowColor: SHADOW_COLOR, gloss: 0.09, grainOpacity: 0.12 },
   mottling: [
     { color: '#a39782', opacity: 0.7, wavelength: 91 },
     { color: '#6c2c1b', opacity: 0.7, wavelength: 45 },

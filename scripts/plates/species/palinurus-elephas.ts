@@ -30,7 +30,6 @@ function createTergite(somite: Somite): Sclerite {
       '-0.2,0 -0.2,0.6 0,0.84 0.35,0.99 0.95,1.07 0.95,1.07 0.86,0.88 0.96,0.55 1.04,0',
       somite,
     ),
-    reliefRadius: 19,
     color: '#8c361f',
     markings: [
       {
@@ -104,7 +103,6 @@ export const plate = createLobsterPlate({
     {
       kind: 'median',
       outline: '396,0 402,28 412,56 450,72 505,82 530,86 580,97 640,95 680,82 692,50 686,0',
-      reliefRadius: 30,
       tubercleCount: 520,
       spines: { count: 105, length: 18 },
       teeth: { path: '418,60 450,72 505,82 580,97 640,95 674,85', count: 13, length: 9 },
@@ -116,15 +114,14 @@ export const plate = createLobsterPlate({
         { path: '684,-20 690,48 678,86', width: 6, color: '#e0a05c', blur: 1 },
       ],
     },
-    { kind: 'paired', outline: '408,26 392,24 374,46 380,60 396,56', reliefRadius: 4, color: '#d49c60' },
+    { kind: 'paired', outline: '408,26 392,24 374,46 380,60 396,56', color: '#d49c60' },
     {
       kind: 'paired',
       outline: '440,22 404,12 374,18 344,34 344,34 384,33 420,42',
-      reliefRadius: 4,
       markings: [{ path: '340,35 378,25 420,26', width: [16, 9, 0], color: CREAM_COLOR, blur: 2 }],
     },
   ],
-  shell: { color: '#9a3b22', shadowColor: SHADOW_COLOR, gloss: 0.3, bump: { frequency: 0.2, height: 1 } },
+  shell: { color: '#9a3b22', shadowColor: SHADOW_COLOR, gloss: 0.09, grainOpacity: 0.12 },
   mottling: { color: '#561a1c', opacity: 0.38, wavelength: 20 },
   tubercles: {
     radius: 2.6,

@@ -7,7 +7,7 @@ export const plate = createJellyfishPlate({
     radius: 272,
     height: 222,
     visibleLappetCount: 32,
-    material: { color: '#bcd5e8', shadowColor: '#557fa4', gloss: 0.22 },
+    material: { color: '#bcd5e8', shadowColor: '#557fa4', gloss: 0.07, heightScale: 0.7 },
     coreColor: '#7eaad0',
   },
   oralArms: [
@@ -28,6 +28,6 @@ export const plate = createJellyfishPlate({
     '20,-22 76,-28 134,-34',
     '20,24 76,30 134,38',
   ],
-  armMaterial: { color: '#a6c6e0', shadowColor: '#6088b0', gloss: 0.3 },
-  frillMaterial: { color: '#dce8f3', shadowColor: '#6486ae', gloss: 0.1 },
+  armMaterial: { color: '#a6c6e0', shadowColor: '#6088b0', gloss: 0.09, heightScale: 0.7 },
+  frillMaterial: { color: '#dce8f3', shadowColor: '#6486ae', gloss: 0.03, heightScale: 0.7 },
 });

@@ -38,7 +38,6 @@ function createTergite(somite: Somite): Sclerite {
       '-0.2,0 -0.2,0.6 -0.04,0.82 0.22,0.97 0.68,1.06 0.68,1.06 0.9,0.88 0.94,0.66 1.02,0.3 1,0',
       somite,
     ),
-    reliefRadius: 17,
     marginColor: MARGIN_COLOR,
     tubercleCount: somite.halfWidth * 1.4,
     teeth: { path: mapToSomite('0.1,0.91 0.3,0.99 0.6,1.04', somite), count: 3, length: 5 },
@@ -65,7 +64,6 @@ export const plate = createLobsterPlate({
     {
       kind: 'median',
       outline: '596,0 596,110 630,142 664,146 672,110 680,50 680,0',
-      reliefRadius: 12,
       color: '#b87c40',
       tubercleCount: 14,
       markings: [
@@ -81,7 +79,6 @@ export const plate = createLobsterPlate({
     {
       kind: 'paired',
       outline: '236,40 190,22 134,22 108,46 102,94 116,138 154,160 206,136 240,86',
-      reliefRadius: 10,
       color: '#9a502c',
       marginColor: MARGIN_COLOR,
       tubercleCount: 80,
@@ -91,7 +88,6 @@ export const plate = createLobsterPlate({
     {
       kind: 'paired',
       outline: '300,56 250,42 208,52 196,92 184,138 158,178 158,178 214,180 268,162 304,120',
-      reliefRadius: 12,
       marginColor: MARGIN_COLOR,
       tubercleCount: 80,
       teeth: { path: '186,180 226,177 276,156', count: 6, length: 7 },
@@ -109,7 +105,6 @@ export const plate = createLobsterPlate({
     {
       kind: 'paired',
       outline: '310,2 250,2 228,12 234,40 258,66 310,84',
-      reliefRadius: 8,
       marginColor: MARGIN_COLOR,
       tubercleCount: 30,
     },
@@ -117,7 +112,6 @@ export const plate = createLobsterPlate({
       kind: 'median',
       outline:
         '280,0 286,26 294,70 290,116 280,162 280,162 330,170 384,166 404,158 424,170 490,174 560,166 608,148 624,100 628,40 624,0',
-      reliefRadius: 38,
       marginColor: MARGIN_COLOR,
       tubercleCount: 900,
       teeth: { path: '296,165 340,170 400,161 440,172 500,173 560,166 598,153', count: 20, length: 6 },
@@ -133,12 +127,11 @@ export const plate = createLobsterPlate({
     {
       kind: 'paired',
       outline: '296,128 308,114 328,116 336,130 326,145 306,145',
-      reliefRadius: 4,
       tubercleCount: 10,
       markings: [{ outline: '300,130 314,119 329,130 314,141', color: SHADOW_COLOR, blur: 1.5 }],
     },
   ],
-  shell: { color: '#88452a', shadowColor: SHADOW_COLOR, gloss: 0.16, bump: { frequency: 0.2, height: 1.4 } },
+  shell: { color: '#88452a', shadowColor: SHADOW_COLOR, gloss: 0.05, grainOpacity: 0.12 },
   mottling: { color: '#54281a', opacity: 0.5, wavelength: 40 },
   tubercles: { radius: 4.8, color: '#a86238', tipColor: '#f0c890', shadowColor: SHADOW_COLOR, opacity: 0.62 },
   eye: { center: [314, 130], radius: 9 },

@@ -10,7 +10,6 @@ export const plate = createDecapodiformPlate({
   mantle: {
     outline:
       '404,316 424,270 462,226 462,226 560,190 700,174 850,186 980,228 1070,292 1104,356 1074,424 980,486 850,526 700,538 570,524 478,490 478,490 458,430 428,370',
-    reliefRadius: 52,
     markings: [
       { kind: 'band', depthRange: [0.1, 0.72], color: '#5c381c', opacity: 0.5, blur: 26 },
       {
@@ -77,7 +76,7 @@ export const plate = createDecapodiformPlate({
     },
   ],
   finStyle: {
-    material: { color: '#cdb792', shadowColor: '#57401f', gloss: 0.1 },
+    material: { color: '#cdb792', shadowColor: '#57401f', gloss: 0.03 },
     baseColor: '#8b6a42',
     marginColor: '#fbf7ea',
     foldOpacity: 0.5,
@@ -119,7 +118,7 @@ export const plate = createDecapodiformPlate({
     { path: '330,296 250,294 176,308 112,342 72,378 44,392', widths: ARM_WIDTHS, rollDeg: [100, 60] },
   ],
   armStripes: { offsets: [-0.55, 0, 0.55], color: STRIPE_COLOR, width: 4.5, blur: 0.6 },
-  skin: { color: '#9a7c56', shadowColor: SHADOW_COLOR, gloss: 0.24, bump: { frequency: 0.16, height: 1.2 } },
+  skin: { color: '#9a7c56', shadowColor: SHADOW_COLOR, gloss: 0.07, grainOpacity: 0.12 },
   mottling: { color: '#5a3418', opacity: 0.55, wavelength: 22 },
   chromatophores: [
     { count: 2200, radius: 1.3, color: '#3a2110', opacity: 0.45 },

@@ -17,7 +17,6 @@ export const plate = createDecapodiformPlate({
   mantle: {
     outline:
       '492,375 492,375 510,342 512,302 524,289 600,278 720,277 850,292 980,320 1090,350 1138,368 1138,382 1090,400 980,430 850,458 720,473 600,472 524,461 512,448 510,408',
-    reliefRadius: 32,
     markings: [
       { kind: 'band', depthRange: [0.2, 0.8], color: '#8f6230', opacity: 0.62, blur: 16 },
       { kind: 'stripes', depths: [0.5], width: 6, color: '#563618', opacity: 0.4, blur: 2 },
@@ -49,7 +48,7 @@ export const plate = createDecapodiformPlate({
     },
   ],
   finStyle: {
-    material: { color: '#d8ccac', shadowColor: '#6c5632', gloss: 0.1 },
+    material: { color: '#d8ccac', shadowColor: '#6c5632', gloss: 0.03 },
     baseColor: '#ad8c56',
     marginColor: '#d5ebe2',
     foldOpacity: 0.3,
@@ -104,7 +103,7 @@ export const plate = createDecapodiformPlate({
     { path: '408,420 342,452 282,492 216,518 146,520', widths: ARM_WIDTHS, rollDeg: [-100, -70] },
   ],
   armStripes: { offsets: [0], color: '#8f6230', width: 11, blur: 3 },
-  skin: { color: '#e4d2ae', shadowColor: '#54401f', gloss: 0.38 },
+  skin: { color: '#e4d2ae', shadowColor: '#54401f', gloss: 0.11 },
   mottling: { color: '#b48a48', opacity: 0.42, wavelength: 29 },
   chromatophores: [
     { count: 2400, radius: 1.3, color: '#84541f', opacity: 0.65 },

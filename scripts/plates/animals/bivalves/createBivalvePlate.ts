@@ -17,12 +17,9 @@ export function createBivalvePlate(bivalve: BivalveDefinition): Plate {
     draw: () => [
       drawSand(sand.rearOutline, [drawEllipse(sand.shadow.center, sand.shadow.radius, SAND_SHADOW_PAINT)]),
       ...bivalve.seagrassShoots.map(drawSeagrassShoot),
-      drawMaterialPart(
-        [sampleClosedSpline(farValve.outline)],
-        nearValve.material,
-        [3],
-        [drawShape(farValve.gapeOutline, GAPE_PAINT)],
-      ),
+      drawMaterialPart([sampleClosedSpline(farValve.outline)], nearValve.material, [
+        drawShape(farValve.gapeOutline, GAPE_PAINT),
+      ]),
       drawValve(nearValve),
       ...bivalve.algalTurfs.map(({ outline, filamentCount }) => drawAlgalTurf(outline, filamentCount)),
       drawSand(sand.frontOutline),

@@ -65,44 +65,39 @@ export function drawValve(valve: Valve): Markup {
         ];
       }),
   );
-  return drawMaterialPart(
-    [outline],
-    valve.material,
-    [36],
-    [
-      drawMottling(bounds, valve.mottling),
-      maskLayers(
-        drawEllipse(valve.umbo, BARE_RADIUS, { color: '#000', blur: 50 }),
-        valve.crusts.map((crust) => drawMottling(bounds, crust)),
-      ),
-      strokePolylines([0.4, 0.53, 0.68, 0.8, 0.91].map(buildGrowthLine), {
-        color: shadowColor,
-        width: 14,
-        opacity: 0.25,
-        blur: 5,
-      }),
-      strokePolylines(createRange(GROWTH_LINE_COUNT, 0.2, 1).map(buildGrowthLine), {
-        color: shadowColor,
-        width: 0.9,
-        opacity: 0.3,
-      }),
-      drawRibbons(
-        ribs.map((rib) => translatePoints(rib, [4, 0])),
-        { color: shadowColor, width: [0, 5], opacity: 0.4, blur: 1.2 },
-      ),
-      drawRibbons(ribs, { color: scaleColor, width: [0, 4], opacity: 0.35, blur: 0.8 }),
-      drawRibbons(
-        scales.map((scale) => translatePoints(scale, [0.8, 2.6])),
-        { color: shadowColor, width: 4.5, opacity: 0.6, blur: 0.7 },
-      ),
-      drawRibbons(scales, { color: scaleColor, width: 2.6, opacity: 0.7 }),
-      drawMarkings(outline, valve.markings),
-      strokePolylines([buildGrowthLine(1)], {
-        color: scaleColor,
-        width: 7,
-        opacity: 0.7,
-        distortion: 'rough',
-      }),
-    ],
-  );
+  return drawMaterialPart([outline], valve.material, [
+    drawMottling(bounds, valve.mottling),
+    maskLayers(
+      drawEllipse(valve.umbo, BARE_RADIUS, { color: '#000', blur: 50 }),
+      valve.crusts.map((crust) => drawMottling(bounds, crust)),
+    ),
+    strokePolylines([0.4, 0.53, 0.68, 0.8, 0.91].map(buildGrowthLine), {
+      color: shadowColor,
+      width: 14,
+      opacity: 0.25,
+      blur: 5,
+    }),
+    strokePolylines(createRange(GROWTH_LINE_COUNT, 0.2, 1).map(buildGrowthLine), {
+      color: shadowColor,
+      width: 0.9,
+      opacity: 0.3,
+    }),
+    drawRibbons(
+      ribs.map((rib) => translatePoints(rib, [4, 0])),
+      { color: shadowColor, width: [0, 5], opacity: 0.4, blur: 1.2 },
+    ),
+    drawRibbons(ribs, { color: scaleColor, width: [0, 4], opacity: 0.35, blur: 0.8 }),
+    drawRibbons(
+      scales.map((scale) => translatePoints(scale, [0.8, 2.6])),
+      { color: shadowColor, width: 4.5, opacity: 0.6, blur: 0.7 },
+    ),
+    drawRibbons(scales, { color: scaleColor, width: 2.6, opacity: 0.7 }),
+    drawMarkings(outline, valve.markings),
+    strokePolylines([buildGrowthLine(1)], {
+      color: scaleColor,
+      width: 7,
+      opacity: 0.7,
+      distortion: 'rough',
+    }),
+  ]);
 }

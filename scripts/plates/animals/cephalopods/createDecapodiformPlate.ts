@@ -42,12 +42,8 @@ function drawFarArm(animal: DecapodiformDefinition, arm: Arm): Markup {
     blur: 8,
   });
   return (
-    drawMaterialPart(
-      [arm.outline],
-      animal.skin,
-      [Math.max(...arm.widths) / 6],
-      [drawArmPattern(animal, arm), baseShadow],
-    ) + drawSuckers(arm, animal.suckerColors)
+    drawMaterialPart([arm.outline], animal.skin, [drawArmPattern(animal, arm), baseShadow]) +
+    drawSuckers(arm, animal.suckerColors)
   );
 }
 
@@ -59,19 +55,14 @@ function drawHead(animal: DecapodiformDefinition, mantle: readonly Point[]): Mar
   const grooves = arms.map((arm) => buildAxialLine(arm, 1, 0.05, 0.7));
   return [
     ...arms.map((arm) => drawSuckers(arm, animal.suckerColors)),
-    drawMaterialPart(
-      silhouette,
-      animal.skin,
-      [5, animal.mantle.reliefRadius * 0.7],
-      [
-        drawMottling(getBounds(silhouette.flat()), animal.mottling),
-        drawMarkings(head, animal.head.markings),
-        drawChromatophores(animal, head, HEAD_CHROMATOPHORE_SHARE),
-        ...arms.map((arm) => drawArmPattern(animal, arm)),
-        drawRibbons(grooves, { color, width: 5, opacity: 0.7, blur: 1.8 }),
-        fillPolygons([translatePoints(mantle, [-9, 2])], { color, opacity: 0.7, blur: 6 }),
-      ],
-    ),
+    drawMaterialPart(silhouette, animal.skin, [
+      drawMottling(getBounds(silhouette.flat()), animal.mottling),
+      drawMarkings(head, animal.head.markings),
+      drawChromatophores(animal, head, HEAD_CHROMATOPHORE_SHARE),
+      ...arms.map((arm) => drawArmPattern(animal, arm)),
+      drawRibbons(grooves, { color, width: 5, opacity: 0.7, blur: 1.8 }),
+      fillPolygons([translatePoints(mantle, [-9, 2])], { color, opacity: 0.7, blur: 6 }),
+    ]),
     clipLayers(head, [animal.drawEyes()]),
   ];
 }
@@ -84,16 +75,11 @@ export function createDecapodiformPlate(animal: DecapodiformDefinition): Plate {
         ...animal.fins.map((fin) => drawMantleFin(fin, animal.finStyle)),
         ...animal.farArms.map((arm) => drawFarArm(animal, createArm(arm))),
         ...drawHead(animal, mantle),
-        drawMaterialPart(
-          [mantle],
-          animal.skin,
-          [animal.mantle.reliefRadius],
-          [
-            drawMottling(getBounds(mantle), animal.mottling),
-            drawMarkings(mantle, animal.mantle.markings),
-            drawChromatophores(animal, mantle, 1),
-          ],
-        ),
+        drawMaterialPart([mantle], animal.skin, [
+          drawMottling(getBounds(mantle), animal.mottling),
+          drawMarkings(mantle, animal.mantle.markings),
+          drawChromatophores(animal, mantle, 1),
+        ]),
       ];
     },
   };

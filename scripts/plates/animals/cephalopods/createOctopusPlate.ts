@@ -60,16 +60,11 @@ function drawFarArms(octopus: OctopusDefinition, foreground: readonly Point[][])
   const outlines = arms.map((arm) => arm.outline);
   const color = octopus.skin.shadowColor;
   return [
-    drawMaterialPart(
-      outlines,
-      octopus.skin,
-      [9],
-      [
-        ...drawSkin(octopus, arms, outlines),
-        fillPolygons(outlines, { color, opacity: 0.2 }),
-        fillPolygons(foreground, { color, opacity: 0.95, blur: 22 }),
-      ],
-    ),
+    drawMaterialPart(outlines, octopus.skin, [
+      ...drawSkin(octopus, arms, outlines),
+      fillPolygons(outlines, { color, opacity: 0.2 }),
+      fillPolygons(foreground, { color, opacity: 0.95, blur: 22 }),
+    ]),
     ...arms.map((arm) => drawSuckers(arm, octopus.suckerColors)),
   ];
 }
@@ -85,20 +80,15 @@ export function createOctopusPlate(octopus: OctopusDefinition): Plate {
       const silhouette = [body, ...octopus.protrusions.map(sampleClosedSpline), ...webs, ...armOutlines];
       return [
         ...drawFarArms(octopus, silhouette),
-        drawMaterialPart(
-          silhouette,
-          octopus.skin,
-          [10, 34],
-          [
-            ...drawSkin(octopus, arms, silhouette),
-            drawTubercles(body, octopus.tubercles),
-            maskLayers(drawRibbons(ridges, { color: '#000', width: [90, 44, 54, 64], blur: 9 }), [
-              fillPolygons(webs, { color: octopus.skin.shadowColor, opacity: 0.55, blur: 8 }),
-            ]),
-            drawRibbons(ridges, { color: octopus.tubercles.tipColor, width: 22, opacity: 0.3, blur: 8 }),
-            drawMarkings(body, octopus.markings),
-          ],
-        ),
+        drawMaterialPart(silhouette, octopus.skin, [
+          ...drawSkin(octopus, arms, silhouette),
+          drawTubercles(body, octopus.tubercles),
+          maskLayers(drawRibbons(ridges, { color: '#000', width: [90, 44, 54, 64], blur: 9 }), [
+            fillPolygons(webs, { color: octopus.skin.shadowColor, opacity: 0.55, blur: 8 }),
+          ]),
+          drawRibbons(ridges, { color: octopus.tubercles.tipColor, width: 22, opacity: 0.3, blur: 8 }),
+          drawMarkings(body, octopus.markings),
+        ]),
         ...arms.map((arm) => drawSuckers(arm, octopus.suckerColors)),
         drawLiddedEye(octopus.eye),
       ];

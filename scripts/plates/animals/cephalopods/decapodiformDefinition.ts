@@ -14,7 +14,7 @@ interface BodyPart {
 
 /** A squid or a cuttlefish. */
 export interface DecapodiformDefinition {
-  mantle: BodyPart & { reliefRadius: number };
+  mantle: BodyPart;
   head: BodyPart;
   fins: readonly MantleFin[];
   finStyle: MantleFinStyle;

@@ -22,6 +22,7 @@ export interface MantleFinStyle {
   speckles: readonly SpeckleStyle[];
 }
 
+const FIN_HEIGHT_SCALE = 0.08;
 const EDGE_POINT_COUNT = 240;
 const MUSCLE_FIBER_COUNT = 130;
 
@@ -52,17 +53,12 @@ export function drawMantleFin(fin: MantleFin, style: MantleFinStyle): Markup {
   const edgePoints = sampleCurve(edge, EDGE_POINT_COUNT);
   const basePoints = sampleCurve(base, 40, 1, 0);
   const outline = [...edgePoints, ...basePoints];
-  return drawMaterialPart(
-    [outline],
-    material,
-    [1.5],
-    [
-      strokePolylines([basePoints], { color: style.baseColor, width: 70, opacity: 0.85, blur: 16 }),
-      strokePolylines(fractions.map(buildFiber), { color: material.shadowColor, width: 0.8, opacity: 0.16 }),
-      ...style.speckles.map((speckles) => drawSpeckles(outline, speckles)),
-      strokePolylines([edgePoints], { color: style.marginColor, width: 7, opacity: 0.8, blur: 1.2 }),
-      drawSlopes(1, material.shadowColor),
-      drawSlopes(-1, '#fff'),
-    ],
-  );
+  return drawMaterialPart([outline], { ...material, heightScale: FIN_HEIGHT_SCALE }, [
+    strokePolylines([basePoints], { color: style.baseColor, width: 70, opacity: 0.85, blur: 16 }),
+    strokePolylines(fractions.map(buildFiber), { color: material.shadowColor, width: 0.8, opacity: 0.16 }),
+    ...style.speckles.map((speckles) => drawSpeckles(outline, speckles)),
+    strokePolylines([edgePoints], { color: style.marginColor, width: 7, opacity: 0.8, blur: 1.2 }),
+    drawSlopes(1, material.shadowColor),
+    drawSlopes(-1, '#fff'),
+  ]);
 }

@@ -56,15 +56,10 @@ function drawInnerLip({ innerLip, ridgeColor }: Aperture, tube: Tube): Markup {
       tube.getPoint(fraction + offset * 0.01 + random(-0.002, 0.002), offset),
     ),
   );
-  return drawMaterialPart(
-    [tube.outline, ...buildEndCaps(tube)],
-    innerLip.material,
-    [9],
-    [
-      strokePolylines([buildAxialLine(tube, 1)], { color: '#c8783c', width: 14, blur: 3 }),
-      drawRibbons(ridges, { color: ridgeColor, width: [4.6, 4.6, 4, 3.4, 1], opacity: 0.92, blur: 0.5 }),
-    ],
-  );
+  return drawMaterialPart([tube.outline, ...buildEndCaps(tube)], innerLip.material, [
+    strokePolylines([buildAxialLine(tube, 1)], { color: '#c8783c', width: 14, blur: 3 }),
+    drawRibbons(ridges, { color: ridgeColor, width: [4.6, 4.6, 4, 3.4, 1], opacity: 0.92, blur: 0.5 }),
+  ]);
 }
 
 function drawOuterLip({ outerLip, ridgeColor, blotchColor }: Aperture, tube: Tube): Markup {
@@ -75,22 +70,17 @@ function drawOuterLip({ outerLip, ridgeColor, blotchColor }: Aperture, tube: Tub
   const teeth = fractions.flatMap((fraction) =>
     TOOTH_PAIR_OFFSETS.map((offset) => buildCrossLine(tube, fraction + offset, 0).slice(4)),
   );
-  return drawMaterialPart(
-    [tube.outline, ...buildEndCaps(tube), ...scallops],
-    outerLip.material,
-    [6],
-    [
-      drawRibbons(
-        fractions.map((fraction) => [tube.getPoint(fraction, -1.4), tube.getPoint(fraction, 1.2)]),
-        { color: blotchColor, width: [12, 24, 30, 30], opacity: 0.92, blur: 2.5, distortion: 'rough' },
-      ),
-      fillPolygons(
-        [0, 1].map((fraction) => buildEllipse(tube.getPoint(fraction, 0), 28)),
-        { color: outerLip.material.shadowColor, blur: 14 },
-      ),
-      drawRibbons(teeth, { color: ridgeColor, width: [0, 4, 5, 4.5], blur: 0.6 }),
-    ],
-  );
+  return drawMaterialPart([tube.outline, ...buildEndCaps(tube), ...scallops], outerLip.material, [
+    drawRibbons(
+      fractions.map((fraction) => [tube.getPoint(fraction, -1.4), tube.getPoint(fraction, 1.2)]),
+      { color: blotchColor, width: [12, 24, 30, 30], opacity: 0.92, blur: 2.5, distortion: 'rough' },
+    ),
+    fillPolygons(
+      [0, 1].map((fraction) => buildEllipse(tube.getPoint(fraction, 0), 28)),
+      { color: outerLip.material.shadowColor, blur: 14 },
+    ),
+    drawRibbons(teeth, { color: ridgeColor, width: [0, 4, 5, 4.5], blur: 0.6 }),
+  ]);
 }
 
 export function drawAperture(aperture: Aperture): Markup[] {

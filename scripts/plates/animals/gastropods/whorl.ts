@@ -120,34 +120,29 @@ export function drawWhorl(whorl: Whorl, style: WhorlStyle): Markup {
             dashes: `${cordWidth * 0.4} ${cordWidth * 1.6}`,
           }),
         ];
-  return drawMaterialPart(
-    [outline],
-    style.material,
-    [diameter / 7],
-    [
-      drawMottling(getBounds(outline), style.mottling),
-      ...drawCrescents(whorl, getPoint, style),
-      strokePolylines(createRange(70).map(buildAxial), { color: shadowColor, width: 0.7, opacity: 0.1 }),
-      strokePolylines(buildCordLines(-0.08), {
-        color: shadowColor,
-        width: cordWidth * 0.24,
-        opacity: 0.35,
-        blur: cordWidth * 0.09,
-      }),
-      strokePolylines(buildCordLines(0), { color: shadowColor, width: cordWidth * 0.05, opacity: 0.55 }),
-      strokePolylines(buildCordLines(0.35), {
-        color: '#fff',
-        width: cordWidth * 0.2,
-        opacity: 0.2,
-        blur: cordWidth * 0.08,
-      }),
-      ...varix,
-      strokePolylines([buildSpiral(0.08)], {
-        color: shadowColor,
-        width: diameter * 0.06,
-        opacity: 0.7,
-        blur: diameter * 0.02,
-      }),
-    ],
-  );
+  return drawMaterialPart([outline], style.material, [
+    drawMottling(getBounds(outline), style.mottling),
+    ...drawCrescents(whorl, getPoint, style),
+    strokePolylines(createRange(70).map(buildAxial), { color: shadowColor, width: 0.7, opacity: 0.1 }),
+    strokePolylines(buildCordLines(-0.08), {
+      color: shadowColor,
+      width: cordWidth * 0.24,
+      opacity: 0.35,
+      blur: cordWidth * 0.09,
+    }),
+    strokePolylines(buildCordLines(0), { color: shadowColor, width: cordWidth * 0.05, opacity: 0.55 }),
+    strokePolylines(buildCordLines(0.35), {
+      color: '#fff',
+      width: cordWidth * 0.2,
+      opacity: 0.2,
+      blur: cordWidth * 0.08,
+    }),
+    ...varix,
+    strokePolylines([buildSpiral(0.08)], {
+      color: shadowColor,
+      width: diameter * 0.06,
+      opacity: 0.7,
+      blur: diameter * 0.02,
+    }),
+  ]);
 }

@@ -42,7 +42,7 @@ export function buildBellOutline(jellyfish: JellyfishDefinition): Point[] {
 }
 
 export function drawBell(jellyfish: JellyfishDefinition): Markup {
-  const { material, coreColor, visibleLappetCount, radius } = jellyfish.bell;
+  const { material, coreColor, visibleLappetCount } = jellyfish.bell;
   const { shadowColor } = material;
   const outline = buildBellOutline(jellyfish);
   const buildMeridians = (count: number, startLevel: number): Point[][] =>
@@ -52,47 +52,42 @@ export function drawBell(jellyfish: JellyfishDefinition): Markup {
   const buildRing = (level: number, start = -1, end = 1): Point[] =>
     createRange(30, start, end).map((longitude) => getBellPoint(jellyfish, level, longitude));
   const gonads = [-0.52, -0.16, 0.2].map((longitude) => buildRing(0.56, longitude, longitude + 0.32));
-  return drawMaterialPart(
-    [outline],
-    material,
-    [radius / 5],
-    [
-      fillPolygons(
+  return drawMaterialPart([outline], material, [
+    fillPolygons(
+      [
         [
-          [
-            ...buildRing(0.34, -0.5, 0.5),
-            ...buildRing(0.62, 0.6, 0.62),
-            ...buildRing(0.92, 0.68, -0.68),
-            ...buildRing(0.62, -0.62, -0.6),
-          ],
+          ...buildRing(0.34, -0.5, 0.5),
+          ...buildRing(0.62, 0.6, 0.62),
+          ...buildRing(0.92, 0.68, -0.68),
+          ...buildRing(0.62, -0.62, -0.6),
         ],
-        { color: coreColor, opacity: 0.7, blur: 14 },
-      ),
-      drawRibbons(gonads, { color: '#eef2fa', width: 62, opacity: 0.42, blur: 10 }),
-      drawRibbons(buildMeridians(8, 0.3), { color: '#fff', width: 5, opacity: 0.32, blur: 2 }),
-      drawRibbons(
-        createRange(9, 0.78, 0.94).map((level) => buildRing(level)),
-        { color: '#fff', width: 2, opacity: 0.25 },
-      ),
-      strokePolylines([outline], { color: '#f4fafe', width: 40, opacity: 0.55, blur: 12 }),
-      drawRibbons(buildMeridians(visibleLappetCount, 0.91), {
-        color: shadowColor,
-        width: [0, 1.5, 3],
-        opacity: 0.5,
-        blur: 0.8,
-      }),
-      drawTubercles(outline, {
-        count: 2400,
-        radius: 1.7,
-        color: '#dcecf8',
-        tipColor: '#fff',
-        shadowColor,
-        opacity: 0.42,
-      }),
-      drawRibbon(
-        createRange(8, 0.2, 0.78).map((level) => getBellPoint(jellyfish, level, -0.6)),
-        { color: '#fff', width: 20, opacity: 0.5, blur: 7 },
-      ),
-    ],
-  );
+      ],
+      { color: coreColor, opacity: 0.7, blur: 14 },
+    ),
+    drawRibbons(gonads, { color: '#eef2fa', width: 62, opacity: 0.42, blur: 10 }),
+    drawRibbons(buildMeridians(8, 0.3), { color: '#fff', width: 5, opacity: 0.32, blur: 2 }),
+    drawRibbons(
+      createRange(9, 0.78, 0.94).map((level) => buildRing(level)),
+      { color: '#fff', width: 2, opacity: 0.25 },
+    ),
+    strokePolylines([outline], { color: '#f4fafe', width: 40, opacity: 0.55, blur: 12 }),
+    drawRibbons(buildMeridians(visibleLappetCount, 0.91), {
+      color: shadowColor,
+      width: [0, 1.5, 3],
+      opacity: 0.5,
+      blur: 0.8,
+    }),
+    drawTubercles(outline, {
+      count: 2400,
+      radius: 1.7,
+      color: '#dcecf8',
+      tipColor: '#fff',
+      shadowColor,
+      opacity: 0.42,
+    }),
+    drawRibbon(
+      createRange(8, 0.2, 0.78).map((level) => getBellPoint(jellyfish, level, -0.6)),
+      { color: '#fff', width: 20, opacity: 0.5, blur: 7 },
+    ),
+  ]);
 }

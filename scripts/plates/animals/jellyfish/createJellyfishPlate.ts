@@ -43,16 +43,11 @@ function drawOralArm(arm: Tube, jellyfish: JellyfishDefinition, shadowOpacity: n
   const { shadowColor } = jellyfish.armMaterial;
   return [
     drawFilaments(arm, jellyfish),
-    drawMaterialPart(
-      [arm.outline],
-      jellyfish.armMaterial,
-      [8],
-      [
-        drawRibbons([buildAxialLine(arm, 0.1)], { color: '#fff', width: 6, opacity: 0.5, blur: 2 }),
-        fillPolygons([arm.outline], { color: shadowColor, opacity: shadowOpacity }),
-        fillPolygons([buildBellOutline(jellyfish)], { color: shadowColor, blur: 20 }),
-      ],
-    ),
+    drawMaterialPart([arm.outline], jellyfish.armMaterial, [
+      drawRibbons([buildAxialLine(arm, 0.1)], { color: '#fff', width: 6, opacity: 0.5, blur: 2 }),
+      fillPolygons([arm.outline], { color: shadowColor, opacity: shadowOpacity }),
+      fillPolygons([buildBellOutline(jellyfish)], { color: shadowColor, blur: 20 }),
+    ]),
     drawFrills(arm, ARM_FRILL_START, jellyfish.frillMaterial, shadowOpacity),
   ];
 }

@@ -36,18 +36,13 @@ export function drawFrills(arm: Tube, start: number, material: Material, shadowO
       const radius = growth * (4 + arm.getWidth(fraction) * random(0.03, 0.17));
       return buildRosette(arm.getPoint(fraction, offset + fold + growth * random(-0.3, 0.3)), radius, random);
     });
-    return drawMaterialPart(
-      rosettes,
-      material,
-      [4],
-      [
-        ...rosettes.flatMap((rosette) => [
-          fillPolygons([translatePoints(rosette, [-1.5, 1.5])], { color: shadowColor, opacity: 0.3 }),
-          fillPolygons([rosette], { color, opacity: 0.85 }),
-          strokePolylines([rosette], { color: '#fff', width: 1.3, opacity: 0.7 }),
-        ]),
-        fillPolygons(rosettes, { color: shadowColor, opacity: shadowOpacity }),
-      ],
-    );
+    return drawMaterialPart(rosettes, material, [
+      ...rosettes.flatMap((rosette) => [
+        fillPolygons([translatePoints(rosette, [-1.5, 1.5])], { color: shadowColor, opacity: 0.3 }),
+        fillPolygons([rosette], { color, opacity: 0.85 }),
+        strokePolylines([rosette], { color: '#fff', width: 1.3, opacity: 0.7 }),
+      ]),
+      fillPolygons(rosettes, { color: shadowColor, opacity: shadowOpacity }),
+    ]);
   }).join('');
 }

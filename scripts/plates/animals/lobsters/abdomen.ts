@@ -39,7 +39,6 @@ export function createTailFan(x: number, widthScale: number, style: Partial<Scle
   return FAN_BLADES.map(({ kind, outline, origin, tips }) => ({
     kind,
     outline: mapPoints(outline),
-    reliefRadius: 6,
     ribs: { origin: mapPoints([origin])[0], tips: mapPoints(tips) },
     ...style,
   }));

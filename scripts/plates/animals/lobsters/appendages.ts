@@ -8,7 +8,6 @@ import { buildSpine, drawShellSpines, type Spine } from './spines';
 import type { Surface } from './surface';
 import { mapToSide, type Side } from './symmetry';
 
-const RELIEF_PER_WIDTH = 0.19;
 const ANNULUS_LENGTH = 5;
 const BAND_LENGTH = 17;
 
@@ -45,7 +44,6 @@ export function buildLimbSurface(limb: Limb, side: Side, lobster: LobsterDefinit
     segments.map((segment) => buildCrossLine(segment, fraction, -0.15));
   return {
     polygons: [...segments.map((segment) => segment.outline), ...condyles, ...spines.map(buildSpine)],
-    reliefRadius: widths[1] * RELIEF_PER_WIDTH,
     details: [
       stripeColor
         ? drawRibbons(
@@ -66,7 +64,6 @@ export function buildFlagellumSurface(flagellum: Flagellum, side: Side, lobster:
     createRange(count, 0.04, 0.98).map((fraction) => buildCrossLine(tube, fraction, 0.1));
   return {
     polygons: [tube.outline],
-    reliefRadius: Math.max(1, tube.getWidth(0.3) * RELIEF_PER_WIDTH),
     details: [
       strokePolylines(buildRings(flagellum.bandCount), {
         color: flagellum.bandColor,

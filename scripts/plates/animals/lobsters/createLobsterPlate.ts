@@ -48,17 +48,12 @@ function drawSurface(
       opacity: 0.8,
     }),
   );
-  return drawMaterialPart(
-    surface.polygons,
-    { ...lobster.shell, color },
-    [surface.reliefRadius],
-    [
-      drawMottling(bounds, lobster.mottling),
-      ...markings.flatMap(drawPairedMarking),
-      ...surface.details,
-      applyEffects({ blur: 5 }, shadows, bounds),
-    ],
-  );
+  return drawMaterialPart(surface.polygons, { ...lobster.shell, color }, [
+    drawMottling(bounds, lobster.mottling),
+    ...markings.flatMap(drawPairedMarking),
+    ...surface.details,
+    applyEffects({ blur: 5 }, shadows, bounds),
+  ]);
 }
 
 function drawCompoundEye({ center, radius }: LobsterDefinition['eye'], side: Side): Markup {

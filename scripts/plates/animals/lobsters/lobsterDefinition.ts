@@ -18,7 +18,6 @@ interface PartStyle {
 export interface Sclerite extends PartStyle {
   kind: 'median' | 'paired';
   outline: PointList;
-  reliefRadius: number;
   marginColor?: string;
   tubercleCount?: number;
   spines?: { count: number; length: number };

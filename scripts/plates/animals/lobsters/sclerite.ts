@@ -48,7 +48,7 @@ function drawRibs({ ribs }: Sclerite, side: Side, color: string): Markup {
 }
 
 export function buildScleriteSurfaces(sclerite: Sclerite, lobster: LobsterDefinition): Surface[] {
-  const { reliefRadius, marginColor, tubercleCount = 0 } = sclerite;
+  const { marginColor, tubercleCount = 0 } = sclerite;
   const buildSurface = (points: readonly Point[], sides: readonly Side[]): Surface => {
     const outline = sampleClosedSpline(points);
     const teeth = sides.flatMap((side) => buildTeeth(sclerite, side));
@@ -59,7 +59,7 @@ export function buildScleriteSurfaces(sclerite: Sclerite, lobster: LobsterDefini
       drawTubercles(outline, { ...lobster.tubercles, count: tubercleCount }),
       drawShellSpines(scatterSpines(sclerite, outline), lobster.tubercles),
     ];
-    return { polygons: [outline, ...teeth], reliefRadius, details };
+    return { polygons: [outline, ...teeth], details };
   };
   return sclerite.kind === 'median'
     ? [buildSurface(mapToSide(buildSymmetricOutline(sclerite.outline), -1), SIDES)]

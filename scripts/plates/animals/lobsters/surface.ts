@@ -4,7 +4,6 @@ import type { Markup } from '../../drawing/svg';
 /** One body part in canvas coordinates, before lighting. */
 export interface Surface {
   polygons: Point[][];
-  reliefRadius: number;
   /** Drawn over the part's markings. */
   details: Markup[];
 }

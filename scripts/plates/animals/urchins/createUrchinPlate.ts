@@ -13,12 +13,10 @@ export function createUrchinPlate(urchin: UrchinDefinition): Plate {
   return {
     draw: () => {
       const outline = buildEllipse(BODY_CENTER, [bodyRadius, bodyRadius * BODY_ASPECT_RATIO]);
-      const body = drawMaterialPart(
-        [outline],
-        urchin.skin,
-        [bodyRadius / 3],
-        [drawTubercles(outline, urchin.tubercles), ...urchin.drawMarkings(getPoint)],
-      );
+      const body = drawMaterialPart([outline], urchin.skin, [
+        drawTubercles(outline, urchin.tubercles),
+        ...urchin.drawMarkings(getPoint),
+      ]);
       const layers = [
         { depth: 0, markup: body },
         ...urchin.spineSeries.flatMap((series) => projectSpines(series, bodyRadius)),

@@ -36,22 +36,17 @@ function drawBody(worm: BristleWormDefinition, body: Tube, centers: readonly num
       buildEllipse(body.getPoint(fraction, sideSign * 0.95), body.getWidth(fraction) * 0.11),
     ),
   );
-  return drawMaterialPart(
-    [body.outline, ...lobes, ...buildEndCaps(body)],
-    skin,
-    [17],
-    [
-      drawMottling(getBounds(body.outline, 30), worm.mottling),
-      strokePolylines([body.outline], { color: worm.flankColor, width: 26, blur: 5 }),
-      drawRibbon(buildAxialLine(body, 0), { color: skin.shadowColor, width: 9, opacity: 0.3, blur: 3 }),
-      drawRibbons(
-        centers.map((fraction) => buildCrossLine(body, fraction - 0.001, SEGMENT_BOW).slice(1, -1)),
-        { color: '#fff', width: 6, opacity: 0.16, blur: 2 },
-      ),
-      drawRibbons(boundaries, { color: skin.shadowColor, width: 9, opacity: 0.85, blur: 2 }),
-      drawRibbons(boundaries, { color: worm.segmentLineColor, width: 2, opacity: 0.9 }),
-    ],
-  );
+  return drawMaterialPart([body.outline, ...lobes, ...buildEndCaps(body)], skin, [
+    drawMottling(getBounds(body.outline, 30), worm.mottling),
+    strokePolylines([body.outline], { color: worm.flankColor, width: 26, blur: 5 }),
+    drawRibbon(buildAxialLine(body, 0), { color: skin.shadowColor, width: 9, opacity: 0.3, blur: 3 }),
+    drawRibbons(
+      centers.map((fraction) => buildCrossLine(body, fraction - 0.001, SEGMENT_BOW).slice(1, -1)),
+      { color: '#fff', width: 6, opacity: 0.16, blur: 2 },
+    ),
+    drawRibbons(boundaries, { color: skin.shadowColor, width: 9, opacity: 0.85, blur: 2 }),
+    drawRibbons(boundaries, { color: worm.segmentLineColor, width: 2, opacity: 0.9 }),
+  ]);
 }
 
 function drawHead(body: Tube, material: Material): Markup {
@@ -70,15 +65,10 @@ function drawHead(body: Tube, material: Material): Markup {
       ).outline,
   );
   const pleats = createRange(11, 0.05, 0.9).map((fraction) => buildCrossLine(caruncle, fraction, -0.3));
-  return drawMaterialPart(
-    [caruncle.outline, ...antennae],
-    material,
-    [4],
-    [
-      drawRibbons(pleats, { color: material.shadowColor, width: 2.4, opacity: 0.75 }),
-      drawRibbon(buildAxialLine(caruncle, 0), { color: '#e89058', width: 3.5 }),
-    ],
-  );
+  return drawMaterialPart([caruncle.outline, ...antennae], material, [
+    drawRibbons(pleats, { color: material.shadowColor, width: 2.4, opacity: 0.75 }),
+    drawRibbon(buildAxialLine(caruncle, 0), { color: '#e89058', width: 3.5 }),
+  ]);
 }
 
 export function createBristleWormPlate(worm: BristleWormDefinition): Plate {

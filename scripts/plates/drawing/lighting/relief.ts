@@ -28,6 +28,7 @@ interface ReliefStyle {
   fadeRegion?: PointList;
 }
 
+const FILL_LIGHT_STRENGTH = 0.16;
 const RIM_BLUR = 3;
 const FADE_BLUR = 11;
 
@@ -44,17 +45,17 @@ export function createRidges(
   return { polygons: paths.map((path) => buildRibbon(path, width)), heightScale, blur };
 }
 
-/**
- * Draws `polygon` as a body part that is lit from a height field, so its interior can have volume too.
- * The field is too coarse for antennae and spines; `drawMaterialPart` lights those at full resolution.
- */
+/** Draws `polygon` as a body part that is lit from a height field, so its interior can have volume too. */
 export function drawReliefPart(polygon: readonly Point[], style: ReliefStyle): Markup {
   const { color, heightScale, forms = [], gloss = 0.05, grainOpacity = 0.2, fadeRegion } = style;
   const layers = [
     clipLayers(polygon, [
       fillPolygons([polygon], { color }),
       drawMarkings(polygon, style.markings),
-      drawReliefShading(polygon, [{ polygons: [polygon], heightScale, blur: RIM_BLUR }, ...forms], gloss),
+      drawReliefShading(polygon, [{ polygons: [polygon], heightScale, blur: RIM_BLUR }, ...forms], {
+        gloss,
+        fillLightStrength: FILL_LIGHT_STRENGTH,
+      }),
       drawGrain(getBounds(polygon), grainOpacity),
       drawMarkings(polygon, style.overlays),
     ]),

@@ -1,4 +1,5 @@
 import { contours } from 'd3-contour';
+import { scaleLinear } from 'd3-scale';
 
 import { applyEffects } from '../filters';
 import { createRange, getBounds, type Point } from '../geometry';
@@ -8,6 +9,13 @@ import { buildHeightField, CELL_SIZE, createGrid, type ReliefForm } from './heig
 
 type Direction = readonly [x: number, y: number, z: number];
 
+interface Lighting {
+  gloss: number;
+  fillLightStrength: number;
+  /** Deepens and tints the side that faces away from the light. */
+  shadowColor?: string;
+}
+
 /** Unit vectors. The main light is at the upper left; the fill light keeps pale undersides pale. */
 const LIGHT_DIRECTION: Direction = [-0.3, -0.6, 0.742];
 const FILL_LIGHT_DIRECTION: Direction = [0.2, 0.98, 0];
@@ -15,17 +23,27 @@ const SPECULAR_NORMAL: Direction = [-0.2, -0.45, 0.87];
 
 /** The hard-light blend mode leaves a colour unchanged at this tone. */
 const NEUTRAL_TONE = 0.5;
+/** The tones at which the tint of `shadowColor` is full and absent. */
+const SHADOW_TONE_RANGE = [0.2, 0.485];
 const DIFFUSE_STRENGTH = 0.33;
-const FILL_LIGHT_STRENGTH = 0.16;
 const SPECULAR_EXPONENT = 26;
 const TONE_LEVELS = createRange(96, 0.14, 0.76);
 
-function computeTone(slopeX: number, slopeY: number, gloss: number): number {
+function computeTone(slopeX: number, slopeY: number, { gloss, fillLightStrength }: Lighting): number {
   const normalLength = Math.hypot(slopeX, slopeY, 1);
   const getCosine = ([x, y, z]: Direction): number => (z - slopeX * x - slopeY * y) / normalLength;
   const diffuse = (getCosine(LIGHT_DIRECTION) - LIGHT_DIRECTION[2]) * DIFFUSE_STRENGTH;
-  const fill = Math.max(0, getCosine(FILL_LIGHT_DIRECTION)) ** 2 * FILL_LIGHT_STRENGTH;
-  return NEUTRAL_TONE + diffuse + fill + gloss * Math.max(0, getCosine(SPECULAR_NORMAL)) ** SPECULAR_EXPONENT;
+  const fill = Math.max(0, getCosine(FILL_LIGHT_DIRECTION)) ** 2 * fillLightStrength;
+  const specular = gloss * Math.max(0, getCosine(SPECULAR_NORMAL)) ** SPECULAR_EXPONENT;
+  // A tone below the first level would be outside every contour, and so unshaded.
+  return Math.max(TONE_LEVELS[0], NEUTRAL_TONE + diffuse + fill + specular);
+}
+
+function getToneColor(tone: number, shadowColor?: string): string {
+  if (!shadowColor || tone >= NEUTRAL_TONE) return `hsl(0, 0%, ${tone * 100}%)`;
+  // Hard light doubles a dark colour before it multiplies, so half of `shadowColor` gives the full tint.
+  const halfShadowColor = scaleLinear(['#000', shadowColor])(0.5);
+  return scaleLinear(SHADOW_TONE_RANGE, [halfShadowColor, '#808080']).clamp(true)(tone);
 }
 
 /**
@@ -35,14 +53,14 @@ function computeTone(slopeX: number, slopeY: number, gloss: number): number {
 export function drawReliefShading(
   polygon: readonly Point[],
   forms: readonly ReliefForm[],
-  gloss: number,
+  lighting: Lighting,
 ): Markup {
   const grid = createGrid(polygon);
   const heights = buildHeightField(forms, grid);
   const getSlope = (index: number, stride: number): number =>
     ((heights[index + stride] ?? 0) - (heights[index - stride] ?? 0)) / 2;
   const tones = Array.from(heights, (_, index) =>
-    computeTone(getSlope(index, 1), getSlope(index, grid.columnCount), gloss),
+    computeTone(getSlope(index, 1), getSlope(index, grid.columnCount), lighting),
   );
   const buildContours = contours().size([grid.columnCount, grid.rowCount]).thresholds(TONE_LEVELS);
   const bands = buildContours(tones).map(({ value, coordinates }) =>
@@ -50,7 +68,7 @@ export function drawReliefShading(
       coordinates
         .flat()
         .map((ring) => ring.map(([x, y]): Point => [grid.left + x * CELL_SIZE, grid.top + y * CELL_SIZE])),
-      { color: `hsl(0, 0%, ${value * 100}%)` },
+      { color: getToneColor(value, lighting.shadowColor) },
     ),
   );
   return createElement('g', { style: 'mix-blend-mode:hard-light' }, [
