@@ -1,8 +1,7 @@
 import { contours } from 'd3-contour';
-import { scaleLinear } from 'd3-scale';
 
 import { applyEffects } from '../filters';
-import { createRange, getBounds, type Point } from '../geometry';
+import { createRange, getBounds, interpolateValues, type Point } from '../geometry';
 import { fillPolygons } from '../shapes';
 import { createElement, type Markup } from '../svg';
 import { buildHeightField, CELL_SIZE, createGrid, type ReliefForm } from './heightField';
@@ -23,6 +22,7 @@ const SPECULAR_NORMAL: Direction = [-0.2, -0.45, 0.87];
 
 /** The hard-light blend mode leaves a colour unchanged at this tone. */
 const NEUTRAL_TONE = 0.5;
+const NEUTRAL_CHANNEL = 128;
 /** The tones at which the tint of `shadowColor` is full and absent. */
 const SHADOW_TONE_RANGE = [0.2, 0.485];
 const DIFFUSE_STRENGTH = 0.33;
@@ -39,11 +39,20 @@ function computeTone(slopeX: number, slopeY: number, { gloss, fillLightStrength 
   return Math.max(TONE_LEVELS[0], NEUTRAL_TONE + diffuse + fill + specular);
 }
 
+function parseHexColor(color: string): number[] {
+  if (!/^#[0-9a-f]{6}$/i.test(color)) throw new Error(`Expected a #rrggbb colour: color=${color}`);
+  return [...Buffer.from(color.slice(1), 'hex')];
+}
+
 function getToneColor(tone: number, shadowColor?: string): string {
   if (!shadowColor || tone >= NEUTRAL_TONE) return `hsl(0, 0%, ${tone * 100}%)`;
   // Hard light doubles a dark colour before it multiplies, so half of `shadowColor` gives the full tint.
-  const halfShadowColor = scaleLinear(['#000', shadowColor])(0.5);
-  return scaleLinear(SHADOW_TONE_RANGE, [halfShadowColor, '#808080']).clamp(true)(tone);
+  const [fullTone, absentTone] = SHADOW_TONE_RANGE;
+  const fraction = (tone - fullTone) / (absentTone - fullTone);
+  const channels = parseHexColor(shadowColor).map((channel) =>
+    Math.round(interpolateValues([Math.round(channel / 2), NEUTRAL_CHANNEL], fraction)),
+  );
+  return `rgb(${channels.join(', ')})`;
 }
 
 /**
