@@ -74,7 +74,10 @@ test('a swipe deletes a catch, undo restores it, and a deletion survives a reloa
 test('the list shows rows again after its only catch was deleted from the form', async ({ page }) => {
   const row = getButton(page, /^White seabream/);
   await row.click();
-  await page.getByRole('textbox', { name: 'Note' }).hover();
+  await expect(page.getByRole('heading', { name: 'Edit catch' })).toBeVisible();
+  // FlashList estimates new rows from recent heights, and renders none if the estimate rounds below 0.
+  const coveredText = page.getByText(/^32\scm/);
+  expect(await coveredText.evaluate((element) => element.getBoundingClientRect().height)).toBeGreaterThan(0);
   await getButton(page, 'Delete catch').click();
   await getButton(page, 'Undo').click();
   await expect(row).toBeVisible();

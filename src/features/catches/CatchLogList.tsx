@@ -45,9 +45,6 @@ export function CatchLogList({ header }: { header: ReactElement }): ReactElement
 
   return (
     <FlashList
-      // FlashList estimates a new row from recent row heights, which are 0 under `display: none`. After the
-      // list is emptied while hidden, the estimate can round below 0, and no row renders. A remount resets it.
-      key={catches.length === 0 ? 'empty' : 'filled'}
       ref={list}
       data={catches}
       renderItem={renderCatch}
