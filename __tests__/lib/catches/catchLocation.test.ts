@@ -22,6 +22,11 @@ describe('findNearestLocation', () => {
     });
   });
 
+  it('keeps a fix at the Larnaca reef, 11 km from a spot', () => {
+    const position = { lat: 34.9664, lon: 33.6672 };
+    expect(findNearestLocation(SPOTS, { ...FIX, ...position }, NOW_MS, null).position).toEqual(position);
+  });
+
   it('chooses no spot for a catch of an earlier day', () => {
     expect(findNearestLocation(SPOTS, FIX, NOW_MS, Date.parse('2027-07-09T20:59:00Z')).spotId).toBeNull();
   });

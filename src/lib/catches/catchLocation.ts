@@ -9,7 +9,8 @@ import { getDayKey } from '../time/cyprusTime';
 import type { Catch } from './catch';
 
 const MAX_FIX_AGE_MS = 10 * millisecondsInMinute;
-const MAX_SPOT_DISTANCE_M = 10_000;
+/** Reaches the closed zones off Larnaca, which extend to 11.2 km from a bundled spot. */
+const MAX_SPOT_DISTANCE_M = 12_000;
 const MAX_POSITION_ACCURACY_M = 100;
 const POSITION_DECIMAL_COUNT = 5;
 
