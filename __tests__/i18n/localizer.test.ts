@@ -22,7 +22,6 @@ describe('quantities', () => {
     ['formatWeight', 5001, {}, '5.001 kg'],
     ['formatWeight', 5000, { units: 'imperial' }, '11.02 lb'],
     ['formatFishLength', 450, { units: 'imperial' }, '17.75 in'],
-    ['formatMinimumLength', 450, { units: 'imperial' }, '17.75 in'],
   ] as const)('%s(%d) with %j is %s', (formatterName, value, settings, expectedText) => {
     expect(buildLocalizer(settings)[formatterName](value)).toBe(expectedText.replace(' ', '\u00a0'));
   });

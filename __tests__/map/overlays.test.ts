@@ -30,7 +30,8 @@ describe('pins', () => {
     ['a missing score', buildPinFixture({ score: null }), 'unknown', '—'],
     ['unknown gusts', buildPinFixture({ windGustKmh: null }), 'unknown', '85'],
     ['an hour outside legal hours', buildPinFixture({}, { isLegalHour: false }), 'night', '85'],
-    ['a spot in a closed zone', buildPinFixture({}, { zone: findZone('kavo-gkreko') }), 'closed', '85'],
+    ['a spot in a closed zone', buildPinFixture({}, { restriction: 'closed' }), 'closed', '85'],
+    ['a coast without zone data', buildPinFixture({}, { restriction: 'unknown' }), 'unknown', '85'],
   ])('shows %s', (_, pin, icon, score) => {
     expect(String(evaluateProperty(buildPinLayer(), 'icon-image', getPinProperties(pin)))).toBe(icon);
     expect(String(evaluateProperty(buildPinLayer(), 'text-field', getPinProperties(pin)))).toBe(score);

@@ -25,6 +25,7 @@ export function buildPinFixture(hour: Partial<ForecastHour> = {}, pin: Partial<S
     legalHours: computeLegalHours(spot, JULY_MORNING_MS, RULE_PARAMS),
     isLegalHour: true,
     zone: undefined,
+    restriction: 'none',
     ...pin,
   };
 }

@@ -5,7 +5,6 @@ import {
   convertDepth,
   convertDistance,
   convertFishLength,
-  convertMinimumLength,
   convertTemperature,
   convertWaveHeight,
   convertWeight,
@@ -25,7 +24,6 @@ export interface QuantityFormatters {
   formatWindSpeed(speedKmh: number): string;
   formatCurrentSpeed(speedKmh: number): string;
   formatFishLength(lengthMm: number): string;
-  formatMinimumLength(lengthMm: number): string;
   formatWeight(weightGrams: number): string;
 }
 
@@ -54,7 +52,6 @@ export function createQuantityFormatters(
     formatWindSpeed: (speedKmh) => formatQuantity(convertWindSpeed(speedKmh, windUnit)),
     formatCurrentSpeed: (speedKmh) => formatQuantity(convertCurrentSpeed(speedKmh, windUnit)),
     formatFishLength: (lengthMm) => formatQuantity(convertFishLength(lengthMm, units)),
-    formatMinimumLength: (lengthMm) => formatQuantity(convertMinimumLength(lengthMm, units)),
     formatWeight: (weightGrams) => formatQuantity(convertWeight(weightGrams, units)),
   };
 }

@@ -29,6 +29,12 @@ describe('planRestore', () => {
     expect(planRestore(local, DATA).settingChanges).toEqual({ units: 'imperial', windUnit: 'knots' });
   });
 
+  it('never switches GPS alerts off', () => {
+    const local: UserData = { ...DATA, settings: DEFAULT_SETTINGS };
+    const incoming: UserData = { ...DATA, settings: { ...DEFAULT_SETTINGS, alertsEnabled: false } };
+    expect(planRestore(local, incoming).settingChanges).toEqual({});
+  });
+
   it('keeps a licence that was edited after the backup', () => {
     const local = { ...DATA, licence: { ...DATA.licence, updatedAtMs: DATA.licence.updatedAtMs + 1 } };
     expect(planRestore(local, DATA).counts.licence).toBe(0);

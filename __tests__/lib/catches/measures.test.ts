@@ -6,7 +6,7 @@ import {
   parseMeasure,
   WEIGHT_MEASURE,
 } from '../../../src/lib/catches/measures';
-import { convertFishLength, convertMinimumLength } from '../../../src/lib/units/quantity';
+import { convertFishLength } from '../../../src/lib/units/quantity';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 1000 };
 const measureArbitrary = fc.constantFrom(LENGTH_MEASURE, WEIGHT_MEASURE);
@@ -32,7 +32,7 @@ describe('parseMeasure', () => {
   it('never parses a displayed minimum as less than the minimum', () => {
     fc.assert(
       fc.property(fc.integer({ min: 10, max: 2990 }), unitsArbitrary, (minSizeMm, units) => {
-        const text = String(convertMinimumLength(minSizeMm, units).value);
+        const text = String(convertFishLength(minSizeMm, units).value);
         expect(parseMeasure(LENGTH_MEASURE, text, units).value).toBeGreaterThanOrEqual(minSizeMm);
       }),
       PROPERTY_OPTIONS,
@@ -80,7 +80,7 @@ describe('lengths in inches', () => {
 
   it('displays a length below the minimum only when it is undersize', () => {
     for (let minSizeMm = 11; minSizeMm < 3000; minSizeMm += 1) {
-      const minimumInches = convertMinimumLength(minSizeMm, 'imperial').value;
+      const minimumInches = convertFishLength(minSizeMm, 'imperial').value;
       expect(convertFishLength(minSizeMm, 'imperial').value).toBe(minimumInches);
       expect(convertFishLength(minSizeMm - 1, 'imperial').value).toBeLessThan(minimumInches);
     }

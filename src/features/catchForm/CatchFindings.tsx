@@ -15,7 +15,7 @@ interface CatchFindingsProps {
 
 /** Warnings and protection show once there is a species, and the size verdict once there is a length. */
 export function CatchFindings({ record, warnings, renderAction }: CatchFindingsProps): ReactElement {
-  const { t, language, formatMinimumLength } = useI18n();
+  const { t, language, formatFishLength } = useI18n();
   const { speciesId, sizeVerdict, minSizeMm, lengthMm } = record;
   const species = findSpecies(speciesId);
   const verdictAppearance =
@@ -24,7 +24,7 @@ export function CatchFindings({ record, warnings, renderAction }: CatchFindingsP
     <Notice
       {...verdictAppearance}
       title={t(`log.verdict.${sizeVerdict}`)}
-      body={t(`catchForm.findings.${sizeVerdict}`, { minimum: formatMinimumLength(minSizeMm ?? 0) })}
+      body={t(`catchForm.findings.${sizeVerdict}`, { minimum: formatFishLength(minSizeMm ?? 0) })}
     />
   );
 

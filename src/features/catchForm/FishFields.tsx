@@ -15,7 +15,7 @@ import { useWeightEstimate } from './useWeightEstimate';
 
 /** Species, length and weight. */
 export function FishFields({ draft }: { draft: CatchInput }): ReactElement {
-  const { t, formatWeight, formatMinimumLength } = useI18n();
+  const { t, formatWeight, formatFishLength } = useI18n();
   const { getValues, setValue, setFocus } = useFormContext<CatchFormValues>();
   const updateEstimate = useWeightEstimate();
   const { speciesId, lengthMm, weightGrams, minSizeMm, isWeightEstimated } = draft;
@@ -42,7 +42,7 @@ export function FishFields({ draft }: { draft: CatchInput }): ReactElement {
           label={t(`catchForm.length.${species?.lengthMeasure ?? 'total'}`)}
           hint={
             minSizeMm !== null
-              ? t('species.verdicts.minimumSize', { length: formatMinimumLength(minSizeMm) })
+              ? t('species.verdicts.minimumSize', { length: formatFishLength(minSizeMm) })
               : undefined
           }
           onEdit={updateEstimate}

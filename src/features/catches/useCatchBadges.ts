@@ -20,7 +20,7 @@ export interface CatchBadge extends StatusAppearance {
 
 /** The size verdict and the warnings of a logged catch. */
 export function useCatchBadges(record: Catch, isExtraFish = false): CatchBadge[] {
-  const { t, formatMinimumLength } = useI18n();
+  const { t, formatFishLength } = useI18n();
   const { catchLog } = useStores();
   const ruleData = useCatchRuleData();
   const species = findSpecies(record.speciesId);
@@ -43,7 +43,7 @@ export function useCatchBadges(record: Catch, isExtraFish = false): CatchBadge[]
   const verdictAppearance = getVerdictAppearance(sizeVerdict, warnings);
   const labelParts = [t(`log.verdict.${sizeVerdict}`)];
   if (sizeVerdict === 'undersize' && minSizeMm !== null) {
-    labelParts.push(t('log.verdict.minimum', { length: formatMinimumLength(minSizeMm) }));
+    labelParts.push(t('log.verdict.minimum', { length: formatFishLength(minSizeMm) }));
   }
   if (verdictAppearance) badges.unshift({ ...verdictAppearance, label: labelParts.join(' · ') });
 

@@ -33,12 +33,12 @@ function LicenceSection(): ReactElement {
 }
 
 function InspectedCatch({ record }: { record: Catch }): ReactElement {
-  const { t, formatMinimumLength } = useI18n();
+  const { t, formatFishLength } = useI18n();
   const { sizeVerdict, minSizeMm, caughtAtMs } = record;
   // The badge of an undersize fish states its minimum.
   const minimum =
     sizeVerdict === 'ok' && minSizeMm !== null
-      ? t('log.verdict.minimum', { length: formatMinimumLength(minSizeMm) })
+      ? t('log.verdict.minimum', { length: formatFishLength(minSizeMm) })
       : null;
   return (
     <CatchRowLayout

@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -9,12 +8,13 @@ import { getHourStartMs } from '../../lib/time/cyprusTime';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
+import { ScrubArea } from '../../ui/ScrubArea';
+import { useLayoutWidth } from '../../ui/useLayoutWidth';
 import { TimelineTrack, TRACK_CENTER_Y } from './TimelineTrack';
 
 const THUMB_SIZE = 24;
 const TRACK_INSET = 4;
-/** From the edge of the system slider to the end of its track. */
-const SYSTEM_INSET = 16;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface HourSliderProps {
   hourIndex: number;
@@ -23,11 +23,16 @@ interface HourSliderProps {
   onChange(hourIndex: number): void;
 }
 
-/** The system slider takes the input. Each platform insets its thumb differently, so the visible one is drawn here. */
+/** Drawn by the app, because a system slider cannot align its thumb with the day marks on both platforms. */
 export function HourSlider({ hourIndex, valueText, onChange }: HourSliderProps): ReactElement {
   const { t } = useI18n();
   const nowMs = useNowMs();
   const styles = useStyles();
+  const { width, onLayout } = useLayoutWidth();
+
+  function selectHour(selectedIndex: number): void {
+    onChange(Math.min(LAST_HOUR_INDEX, Math.max(0, Math.round(selectedIndex))));
+  }
 
   return (
     <View style={styles.row}>
@@ -38,27 +43,24 @@ export function HourSlider({ hourIndex, valueText, onChange }: HourSliderProps):
         disabled={hourIndex === 0}
         onPress={() => onChange(hourIndex - 1)}
       />
-      <View style={styles.timeline}>
-        <View aria-hidden style={styles.track}>
-          <TimelineTrack startMs={getHourStartMs(nowMs)} />
-          <View style={[styles.thumb, { left: `${(hourIndex / LAST_HOUR_INDEX) * 100}%` }]} />
+      <ScrubArea onScrub={(x) => selectHour(((x - TRACK_INSET) / width) * LAST_HOUR_INDEX)}>
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={t('map.timeline.label')}
+          aria-valuetext={valueText}
+          accessibilityActions={ADJUST_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            selectHour(hourIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+          }
+          style={styles.timeline}
+        >
+          <View aria-hidden onLayout={onLayout} style={styles.track}>
+            <TimelineTrack startMs={getHourStartMs(nowMs)} />
+            <View style={[styles.thumb, { left: `${(hourIndex / LAST_HOUR_INDEX) * 100}%` }]} />
+          </View>
         </View>
-        <Slider
-          accessibilityLabel={t('map.timeline.label')}
-          accessibilityValue={{ text: valueText }}
-          value={hourIndex}
-          minimumValue={0}
-          maximumValue={LAST_HOUR_INDEX}
-          step={1}
-          tapToSeek
-          onValueChange={onChange}
-          minimumTrackTintColor="transparent"
-          maximumTrackTintColor="transparent"
-          thumbTintColor="transparent"
-          thumbSize={2 * SYSTEM_INSET}
-          style={styles.slider}
-        />
-      </View>
+      </ScrubArea>
       <IconButton
         isPlain
         icon="chevron-right"
@@ -72,7 +74,7 @@ export function HourSlider({ hourIndex, valueText, onChange }: HourSliderProps):
 
 const useStyles = createStylesHook((palette) => ({
   row: { flexDirection: 'row' },
-  timeline: { flex: 1, zIndex: 1 },
+  timeline: { flex: 1, height: TOUCH_TARGET, zIndex: 1 },
   track: {
     position: 'absolute',
     top: 0,
@@ -92,5 +94,4 @@ const useStyles = createStylesHook((palette) => ({
     borderColor: palette.surface,
     backgroundColor: palette.accent.solid,
   },
-  slider: { height: TOUCH_TARGET, marginHorizontal: TRACK_INSET - SYSTEM_INSET },
 }));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useI18n } from '../../i18n/I18nContext';
 import type { SpotPin } from '../../lib/map/spotPin';
+import { isRecommendable } from '../../lib/spots/spotRestriction';
 import { formatClockTime, getDayStartMs } from '../../lib/time/cyprusTime';
 import type { Zone } from '../../lib/zones/zone';
 import { SPACING } from '../../theme/tokens';
@@ -11,7 +12,9 @@ import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
 import { BadgeRow } from '../../ui/BadgeRow';
 import { Button } from '../../ui/Button';
+import { describeLegalHours } from '../conditions/describeLegalHours';
 import { HazardBadges } from '../conditions/HazardBadges';
+import { RestrictionBadge } from '../conditions/RestrictionBadge';
 import { ScoreBadge } from '../conditions/ScoreBadge';
 import { WindTag } from '../conditions/WindTag';
 import { ForecastStatusBadges } from './ForecastStatusBadges';
@@ -23,10 +26,10 @@ interface SpotSummaryProps {
 }
 
 export function SpotSummary({ pin, onSelectZone }: SpotSummaryProps): ReactElement {
-  const { t, nameLanguage, formatWeekday, formatWaveHeight, formatDepth } = useI18n();
+  const localizer = useI18n();
+  const { t, nameLanguage, formatWeekday, formatWaveHeight, formatDepth } = localizer;
   const navigation = useAppNavigation();
-  const { spot, hour, legalHours, isLegalHour, zone } = pin;
-  const hours = `${formatClockTime(legalHours.opensAtMs)}–${formatClockTime(legalHours.closesAtMs)}`;
+  const { spot, hour, legalHours, isLegalHour, zone, restriction } = pin;
 
   return (
     <>
@@ -38,19 +41,20 @@ export function SpotSummary({ pin, onSelectZone }: SpotSummaryProps): ReactEleme
             hour.score === null ? t('conditions.noScore') : t('conditions.score', { score: hour.score })
           }
         >
-          <ScoreBadge hour={hour} isSoft={!isLegalHour || zone?.restriction === 'closed'} />
+          <ScoreBadge hour={hour} isSoft={!isLegalHour || !isRecommendable(restriction)} />
         </View>
         <View style={styles.title}>
           <AppText variant="heading" role="heading">
             {spot.name[nameLanguage]}
           </AppText>
           <AppText variant="caption" isMuted>
-            {`${formatWeekday(hour.timeMs)} ${formatClockTime(hour.timeMs)} · ${t('conditions.legalHours', { hours })}`}
+            {`${formatWeekday(hour.timeMs)} ${formatClockTime(hour.timeMs)} · ${describeLegalHours(localizer, legalHours, restriction)}`}
           </AppText>
         </View>
       </View>
       <BadgeRow>
         <ForecastStatusBadges pins={[pin]} />
+        {!isRecommendable(restriction) && <RestrictionBadge restriction={restriction} />}
         <HazardBadges hour={hour} />
         <WindTag hour={hour} />
         {hour.waveHeightM !== null && (

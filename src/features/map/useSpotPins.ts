@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { RULE_PARAMS } from '../../data/ruleParams';
-import { findSpotZone } from '../../data/zones/zoneQueries';
+import { findSpotZone, getSpotRestriction } from '../../data/zones/zoneQueries';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useSpots } from '../../hooks/useSpots';
 import { useStores } from '../../hooks/useStores';
@@ -18,7 +18,11 @@ export function useSpotPins(timeMs: number): readonly SpotPin[] {
     () =>
       spots.map((spot) => {
         const forecast = getUsableForecast(spot, forecasts[spot.id], nowMs);
-        return buildSpotPin({ spot, forecast, zone: findSpotZone(spot, timeMs) }, timeMs, RULE_PARAMS);
+        return buildSpotPin(
+          { spot, forecast, zone: findSpotZone(spot, timeMs), restriction: getSpotRestriction(spot, timeMs) },
+          timeMs,
+          RULE_PARAMS,
+        );
       }),
     [spots, forecasts, nowMs, timeMs],
   );

@@ -36,7 +36,7 @@ export const map = {
       poor: '0–39: poor',
       hazard: 'Hazard in that hour',
       closed: 'Inside a closed zone',
-      unknown: 'Forecast missing or incomplete',
+      unknown: 'Forecast or zone data uncertain',
     },
     wind: 'Where the wind blows to',
     zones: 'No-fishing zones',

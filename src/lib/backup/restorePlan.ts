@@ -44,7 +44,9 @@ export function selectNewerLicence(local: Licence, incoming: Licence): Licence {
 export function planRestore(local: UserData, incoming: UserData): RestorePlan {
   const catches = selectNewerRecords(local.catches, incoming.catches);
   const ownSpots = mergeOwnSpots(local.ownSpots, incoming.ownSpots);
-  const settingChanges = selectPreferenceChanges(local.settings, incoming.settings, DEFAULT_SETTINGS);
+  // A restore must not silence a safety alert without the user noticing.
+  const incomingSettings = { ...incoming.settings, alertsEnabled: local.settings.alertsEnabled };
+  const settingChanges = selectPreferenceChanges(local.settings, incomingSettings, DEFAULT_SETTINGS);
   const tableConfigChanges = selectPreferenceChanges(
     local.tableConfig,
     incoming.tableConfig,

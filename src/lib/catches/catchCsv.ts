@@ -53,7 +53,8 @@ export function serializeCatchCsv(catches: CatchList, options: CsvOptions): stri
     weight_kg: (record) => record.weightGrams / GRAMS_PER_KG,
     weight_estimated: (record) => (record.isWeightEstimated ? 'yes' : 'no'),
     minimum_cm: (record) => record.minSizeMm && record.minSizeMm / MM_PER_CM,
-    size_verdict: (record) => record.sizeVerdict,
+    size_verdict: ({ sizeVerdict, speciesId }) =>
+      sizeVerdict === 'no_minimum' && !findSpecies(speciesId) ? 'not_checked' : sizeVerdict,
     warnings: (record) => listCatchWarnings(record, findSpecies(record.speciesId), catches).join(' '),
     spot: (record) => escapeText(getSpotName(record)),
     ...(includesCoordinates && COORDINATE_COLUMNS),

@@ -5,6 +5,7 @@ import type { SpotForecast } from '../forecast/spotForecast';
 import { computeLegalHours, isWithinLegalHours, type LegalHours } from '../rules/legalHours';
 import type { RuleParams } from '../rules/ruleParams';
 import type { Spot } from '../spots/spot';
+import { isRecommendable, type SpotRestriction } from '../spots/spotRestriction';
 import type { Zone } from '../zones/zone';
 
 /** A spot at the time that the map shows. */
@@ -16,14 +17,15 @@ export interface SpotPin {
   isLegalHour: boolean;
   /** The zone in force at the spot. */
   zone: Zone | undefined;
+  restriction: SpotRestriction;
 }
 
-interface SpotPinInput extends Pick<SpotPin, 'spot' | 'zone'> {
+interface SpotPinInput extends Pick<SpotPin, 'spot' | 'zone' | 'restriction'> {
   forecast: SpotForecast | undefined;
 }
 
 export function buildSpotPin(
-  { spot, forecast, zone }: SpotPinInput,
+  { spot, forecast, zone, restriction }: SpotPinInput,
   timeMs: number,
   rules: RuleParams,
 ): SpotPin {
@@ -35,6 +37,7 @@ export function buildSpotPin(
     legalHours,
     isLegalHour: isWithinLegalHours(legalHours, timeMs),
     zone,
+    restriction,
   };
 }
 
@@ -42,9 +45,9 @@ export function buildSpotPin(
 export type PinTone = ScoreBand | 'night' | 'closed' | 'unknown';
 
 /** A pin takes its score's colour only where and when diving is legal and the forecast is complete. */
-export function getPinTone({ hour, isLegalHour, zone }: SpotPin): PinTone {
-  if (zone?.restriction === 'closed') return 'closed';
-  if (hour.score === null) return 'unknown';
+export function getPinTone({ hour, isLegalHour, restriction }: SpotPin): PinTone {
+  if (restriction === 'closed') return 'closed';
+  if (hour.score === null || !isRecommendable(restriction)) return 'unknown';
   if (!isLegalHour) return 'night';
   return getVerdict(hour, isLegalHour) === 'incomplete_data' ? 'unknown' : getScoreBand(hour.score);
 }

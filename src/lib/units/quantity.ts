@@ -82,11 +82,6 @@ export function convertFishLength(lengthMm: number, units: UnitSystem): Quantity
     : createTrimmedQuantity(convertToInches(lengthMm), 'in', 2);
 }
 
-/** The shortest storable length that is not undersize. */
-export function convertMinimumLength(lengthMm: number, units: UnitSystem): Quantity {
-  return convertFishLength(Math.ceil(lengthMm), units);
-}
-
 /** Kilograms keep every gram, so that a weight just above a limit never displays as the limit. */
 export function convertWeight(weightGrams: number, units: UnitSystem): Quantity {
   return units === 'metric'

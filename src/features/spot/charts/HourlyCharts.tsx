@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useI18n } from '../../../i18n/I18nContext';
 import { usePalette } from '../../../theme/ThemeContext';
 import { Card } from '../../../ui/Card';
+import { ScrubArea } from '../../../ui/ScrubArea';
 import { useLayoutWidth } from '../../../ui/useLayoutWidth';
 import { MurkyNote } from '../../conditions/MurkyNote';
 import { MISSING_VALUE } from '../../conditions/scoreAppearance';
@@ -19,9 +19,6 @@ import { SeriesChart } from './SeriesChart';
 import { SWELL_SERIES, VISIBILITY_SERIES, WAVE_SERIES, WIND_SERIES } from './seriesDefinitions';
 import { WindArrows } from './WindArrows';
 
-/** A drag scrubs if it first travels this far sideways, and scrolls the screen otherwise. */
-const DRAG_THRESHOLD: [number, number] = [-8, 8];
-
 export function HourlyCharts({ outlook, hourIndex, onSelectHour }: HourSelectionProps): ReactElement {
   const { t } = useI18n();
   const palette = usePalette();
@@ -29,23 +26,14 @@ export function HourlyCharts({ outlook, hourIndex, onSelectHour }: HourSelection
   const axis = useMemo(() => createHourAxis(outlook, width), [outlook, width]);
   const hour = outlook.hours[hourIndex];
 
-  function selectHourAt({ x }: { x: number }): void {
+  function selectHourAt(x: number): void {
     onSelectHour(Math.min(outlook.hours.length - 1, Math.max(0, axis.findHourIndex(x))));
   }
-
-  const scrubGesture = Gesture.Race(
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX(DRAG_THRESHOLD)
-      .failOffsetY(DRAG_THRESHOLD)
-      .onUpdate(selectHourAt),
-    Gesture.Tap().runOnJS(true).onEnd(selectHourAt),
-  );
 
   return (
     <Card>
       <HourStepper outlook={outlook} hourIndex={hourIndex} onSelectHour={onSelectHour} />
-      <GestureDetector gesture={scrubGesture} touchAction="pan-y">
+      <ScrubArea onScrub={selectHourAt}>
         <View onLayout={onLayout}>
           <ChartFrame
             title={t('spot.diveScore')}
@@ -67,7 +55,7 @@ export function HourlyCharts({ outlook, hourIndex, onSelectHour }: HourSelection
           <SeriesChart series={VISIBILITY_SERIES} outlook={outlook} axis={axis} hourIndex={hourIndex} />
           <HourLabels outlook={outlook} axis={axis} />
         </View>
-      </GestureDetector>
+      </ScrubArea>
       <MurkyNote forecast={outlook.forecast} timeMs={hour.timeMs} color={palette.fair.text} />
     </Card>
   );
