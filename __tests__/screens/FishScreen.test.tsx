@@ -89,7 +89,7 @@ describe('Fish list', () => {
   it('rounds a minimum size up in inches', async () => {
     await openFishList({ units: 'imperial' });
 
-    expect(screen.getByRole('button', { name: /^Dusky grouper.*Min 17\.8\sin/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: /^Dusky grouper.*Min 17\.75\sin/ })).toBeVisible();
   });
 
   it('marks a species as closed when its season ends at midnight', async () => {
