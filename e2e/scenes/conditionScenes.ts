@@ -67,6 +67,7 @@ export const CONDITION_SCENES: Scene[] = [
     },
   },
   { name: 'trip-plan', navigate: openTrip },
+  { name: 'trip-storm', query: { forecast: 'storm' }, navigate: openTrip },
   { name: 'trip-running', navigate: startTrip },
   {
     name: 'trip-permissions-denied',

@@ -25,6 +25,13 @@ async function openBackup({ openTab, pressButton }: SceneDriver) {
   await pressButton('more.Backup.title');
 }
 
+async function openFileChooser(driver: SceneDriver) {
+  await openBackup(driver);
+  const pendingChooser = driver.page.waitForEvent('filechooser');
+  await driver.pressButton('backup.restore');
+  return pendingChooser;
+}
+
 export const LOG_SCENES: Scene[] = [
   { name: 'log-empty', navigate: ({ openTab }) => openTab('tabs.Log') },
   { name: 'log', query: SAMPLE_DATA, navigate: ({ openTab }) => openTab('tabs.Log') },
@@ -58,15 +65,42 @@ export const LOG_SCENES: Scene[] = [
       await driver.pressButton('common.back');
     },
   },
+  {
+    name: 'catch-limit-exceeded',
+    query: SAMPLE_DATA,
+    async navigate(driver) {
+      await fillUndersizeCatch(driver);
+      await driver.fillField('catchForm.length.total', '70');
+      await driver.fillField('catchForm.weight', '5');
+      await driver.pressButton('catchForm.save');
+      await driver.pressButton('catchForm.addAnother');
+      await driver.pressButton('catchForm.chooseSpecies');
+      await driver.getButton('Σφυρίδα').last().click();
+      await driver.fillField('catchForm.length.total', '60');
+      await driver.fillField('catchForm.weight', '3');
+      await driver.pressButton('catchForm.save');
+    },
+  },
+  { name: 'catch-in-closed-zone', query: { position: '34.955,34.08' }, navigate: fillUndersizeCatch },
+  {
+    name: 'log-unreadable',
+    async navigate({ page, openTab }) {
+      await page.evaluate(() => window.simulator!.fakes.storage.setItem('catches/2027-07/0', '{'));
+      await openTab('tabs.Log');
+    },
+  },
+  {
+    name: 'backup-preview',
+    async navigate(driver) {
+      await (await openFileChooser(driver)).setFiles('__tests__/lib/backup/fixtures/backupVersion1.json');
+    },
+  },
   { name: 'backup', query: SAMPLE_DATA, navigate: openBackup },
   {
     name: 'backup-wrong-file',
     async navigate(driver) {
-      await openBackup(driver);
-      const pendingChooser = driver.page.waitForEvent('filechooser');
-      await driver.pressButton('backup.restore');
       await (
-        await pendingChooser
+        await openFileChooser(driver)
       ).setFiles({ name: 'notes.json', mimeType: 'application/json', buffer: Buffer.from('{}') });
     },
   },

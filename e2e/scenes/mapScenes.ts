@@ -38,6 +38,13 @@ export const MAP_SCENES: Scene[] = [
   { name: 'map-night', query: { now: '2027-07-10T19:00:00Z' }, navigate: openMap },
   { name: 'map-offline-no-permission', query: { network: 'offline', position: 'denied' }, navigate: openMap },
   {
+    name: 'map-fallback',
+    async navigate(driver) {
+      await driver.page.route(/\.pmtiles/, (route) => route.fulfill({ body: 'not an archive' }));
+      await openCapeGreco(driver);
+    },
+  },
+  {
     name: 'map-waves',
     async navigate(driver) {
       await openMap(driver);

@@ -29,6 +29,14 @@ export const SAFETY_SCENES: Scene[] = [
     query: { notifications: 'denied' },
     navigate: (driver) => runTimerUntil(driver, '2027-07-10T06:01:30Z'),
   },
+  {
+    name: 'timer-abort',
+    async navigate(driver) {
+      await runTimerUntil(driver, '2027-07-10T06:01:30Z');
+      await driver.pressButton('timer.pause');
+      await driver.pressButton('timer.end');
+    },
+  },
   { name: 'timer-done', navigate: (driver) => runTimerUntil(driver, '2027-07-10T07:00:00Z') },
   {
     name: 'timer-history-empty',
@@ -49,6 +57,14 @@ export const SAFETY_SCENES: Scene[] = [
       await openEmergency(driver);
       await driver.page.evaluate(() => window.simulator!.fakes.location.setPosition(null));
       await driver.resumeAt('2027-07-10T06:12:00Z');
+    },
+  },
+  {
+    name: 'emergency-no-dialer',
+    async navigate(driver) {
+      await driver.page.evaluate(() => (window.simulator!.fakes.links.shouldFail = true));
+      await openEmergency(driver);
+      await driver.getButton('112').first().click();
     },
   },
   {

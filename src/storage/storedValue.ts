@@ -18,7 +18,7 @@ export function serializeStoredValue<T>(format: StoredFormat<T>, value: T): stri
   return JSON.stringify({ version: format.version, data: value });
 }
 
-export function parseStoredValue<T>(format: StoredFormat<T>, text: string): ReadResult<T> {
+function parseStoredValue<T>(format: StoredFormat<T>, text: string): ReadResult<T> {
   try {
     const envelope = envelopeSchema.parse(JSON.parse(text));
     if (envelope.version > format.version) return { status: 'newer_version' };

@@ -23,7 +23,7 @@ interface PositionDetailsProps {
 export function PositionDetails({ access, fix }: PositionDetailsProps): ReactElement {
   const localizer = useI18n();
   const { t } = localizer;
-  const { clock, shareSheet } = useServices();
+  const { clock, lifecycle, shareSheet } = useServices();
   const showToast = useShowToast();
   const [nowMs, setNowMs] = useState(() => clock.getNowMs());
   const report = buildPositionReport(PLACES, access, fix, nowMs);
@@ -31,9 +31,15 @@ export function PositionDetails({ access, fix }: PositionDetailsProps): ReactEle
   const { caveat } = report;
 
   useEffect(() => {
-    const interval = setInterval(() => setNowMs(clock.getNowMs()), millisecondsInSecond);
-    return () => clearInterval(interval);
-  }, [clock]);
+    const updateTime = (): void => setNowMs(clock.getNowMs());
+    const interval = setInterval(updateTime, millisecondsInSecond);
+    // After an unlock, an old fix must not look current until the next tick.
+    const unsubscribe = lifecycle.subscribe(updateTime);
+    return () => {
+      clearInterval(interval);
+      unsubscribe();
+    };
+  }, [clock, lifecycle]);
 
   function sharePosition(): void {
     shareSheet

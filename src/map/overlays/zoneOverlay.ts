@@ -7,7 +7,7 @@ import { LAND_LAYER_ID } from '../buildMapStyle';
 import { buildLookup, toVisibility } from '../expressions';
 import type { MapOverlay } from '../MapCanvasProps';
 
-export const ZONE_OVERLAY_ID = 'zones';
+const ZONE_OVERLAY_ID = 'zones';
 
 export const ZONE_OUTLINES = ['firm', 'approximate', 'caution'] as const;
 
