@@ -47,6 +47,12 @@ export const SAFETY_SCENES: Scene[] = [
     query: { data: 'sample' },
     navigate: (driver) => openFromMore(driver, 'timer.title', 'timer.history.title'),
   },
+  {
+    name: 'crash',
+    // An invalid time makes Today throw while it renders.
+    navigate: ({ page }) => page.evaluate(() => window.simulator!.stores.device.setState({ nowMs: NaN })),
+    query: { network: 'offline' },
+  },
   { name: 'emergency', navigate: openEmergency },
   { name: 'emergency-no-permission', query: { position: 'denied' }, navigate: openEmergency },
   { name: 'emergency-no-fix', query: { position: 'none' }, navigate: openEmergency },

@@ -36,7 +36,7 @@ export function StackHeader({ title, actions, color, hasSos = true }: StackHeade
           <AppText
             variant="heading"
             role="heading"
-            numberOfLines={2}
+            numberOfLines={3}
             maxFontSizeMultiplier={1.2}
             color={color}
           >

@@ -68,6 +68,8 @@ const useStyles = createStylesHook((palette) => ({
     gap: SPACING.sm,
     paddingLeft: SPACING.lg,
     borderRadius: RADIUS.card,
+    borderWidth: 2,
+    borderColor: palette.onInverse,
     backgroundColor: palette.inverse,
   },
   message: { flex: 1, paddingVertical: SPACING.lg },

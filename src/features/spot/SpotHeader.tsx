@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useI18n } from '../../i18n/I18nContext';
 import type { Spot } from '../../lib/spots/spot';
 import { usePalette } from '../../theme/ThemeContext';
+import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
 import { StackHeader } from '../../ui/StackHeader';
 import { useFavouriteIds, useToggleFavourite } from '../conditions/useFavourites';
@@ -25,9 +26,13 @@ export function SpotHeader({ spot }: { spot: Spot }): ReactElement {
             color={onHero}
             label={t(isFavourite ? 'spot.removeFavourite' : 'spot.addFavourite')}
             onPress={() => toggleFavourite(spot.id)}
+            style={styles.star}
           />
         }
       />
     </View>
   );
 }
+
+// Leaves room for the longest spot name on a 320 dp screen.
+const styles = StyleSheet.create({ star: { marginHorizontal: -SPACING.sm } });

@@ -107,11 +107,11 @@ export function ParameterStepper({ control, parameter, emptyHint }: ParameterSte
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACING.xs, paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.sm },
+  field: { gap: SPACING.xs, paddingLeft: SPACING.lg, paddingVertical: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   text: { flexGrow: 1, maxWidth: '100%' },
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  inputBox: { width: 88 },
+  inputBox: { width: 86 },
   input: { paddingLeft: 0, paddingRight: 0, textAlign: 'center', fontFamily: FONT_FAMILIES.semibold },
   unit: { paddingRight: SPACING.sm },
 });
