@@ -13,9 +13,14 @@ async function openSpeciesPicker(driver: SceneDriver) {
   await driver.pressButton('catchForm.chooseSpecies');
 }
 
+/** Scoped to the sheet, because the form behind it has a shortcut of the same name. */
+function pickSpecies({ page }: SceneDriver, greekName: string) {
+  return page.getByRole('dialog').getByRole('button', { name: greekName }).click();
+}
+
 async function fillUndersizeCatch(driver: SceneDriver) {
   await openSpeciesPicker(driver);
-  await driver.getButton('Ροφός').last().click();
+  await pickSpecies(driver, 'Ροφός');
   await driver.fillField('catchForm.length.total', '40');
   await driver.fillField('catchForm.weight', '0,9');
 }
@@ -75,7 +80,7 @@ export const LOG_SCENES: Scene[] = [
       await driver.pressButton('catchForm.save');
       await driver.pressButton('catchForm.addAnother');
       await driver.pressButton('catchForm.chooseSpecies');
-      await driver.getButton('Σφυρίδα').last().click();
+      await pickSpecies(driver, 'Σφυρίδα');
       await driver.fillField('catchForm.length.total', '60');
       await driver.fillField('catchForm.weight', '3');
       await driver.pressButton('catchForm.save');
